@@ -15,6 +15,8 @@ export interface ExportFileService {
     fileName: string,
   ): Promise<ExportFile>;
   writeText(text: string, fileName: string, mimeType: string): Promise<ExportFile>;
+  /** Reads the app's Comfortaa-Bold.ttf asset, which the PDF embeds. */
+  readHeadingFontBase64(): Promise<string>;
 }
 
 export interface PhotoLibraryService {
