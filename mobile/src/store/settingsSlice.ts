@@ -31,6 +31,7 @@ export const settingsSlice = createSlice({
       ...settings,
       ...payload,
     }),
+    settingsRestored: (_settings, { payload }: PayloadAction<Settings>) => payload,
   },
   selectors: {
     selectSettings: settings => settings,
@@ -38,5 +39,5 @@ export const settingsSlice = createSlice({
   },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
+export const { settingsChanged, settingsRestored } = settingsSlice.actions;
 export const { selectSettings, selectUnits } = settingsSlice.selectors;
