@@ -1,0 +1,3 @@
+export default async function dropSampleTown() {
+  await globalThis.sampleTownDatabase.drop();
+}
