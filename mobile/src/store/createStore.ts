@@ -1,0 +1,32 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import type { AppServices } from '../services/AppServices';
+import { startBrowseListeners } from './browseListeners';
+import { geoQueries } from './geoQueries';
+import { startGuidanceListeners } from './guidance';
+import { startPersistenceListeners } from './persistence';
+import { rootReducer } from './rootReducer';
+import type { AppDispatch, RootState } from './types';
+
+export function createStore(services: AppServices) {
+  const listeners = createListenerMiddleware<RootState, AppDispatch, AppServices>({
+    extra: services,
+  });
+  startBrowseListeners(listeners.startListening);
+  startGuidanceListeners(listeners.startListening);
+  startPersistenceListeners(listeners.startListening);
+
+  return configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both development checks walk every saved route and polyline on each fix.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(geoQueries.middleware),
+  });
+}
+
+export type AppStore = ReturnType<typeof createStore>;
