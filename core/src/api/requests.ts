@@ -24,10 +24,18 @@ const pointParameter = z
   .transform(([lat, lon]) => ({ lat, lon }))
   .pipe(latLonSchema);
 
+// Pasted text can hold line breaks, and PostgreSQL rejects NUL bytes.
+const queryParameter = z
+  .string()
+  .overwrite(text => text.replace(/\p{Cc}+/gu, ' '))
+  .trim()
+  .min(MIN_QUERY_LENGTH)
+  .max(MAX_QUERY_LENGTH);
+
 /** Query string of GET /places/search. */
 export const searchRequestSchema = z
   .object({
-    q: z.string().trim().min(MIN_QUERY_LENGTH).max(MAX_QUERY_LENGTH),
+    q: queryParameter,
     lat: latParameter.optional(),
     lon: lonParameter.optional(),
   })

@@ -5,26 +5,32 @@ export function formatCoordinates({ lat, lon }: LatLon): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
-const ORDINATE_PATTERN = String.raw`([+\-−]?\d{1,3}[.,]\d+)\s*°?\s*`;
+const DECIMAL_DEGREES_PATTERN = String.raw`\d{1,3}[.,]\d+ ?°?`;
+const BELOW_SIXTY_PATTERN = String.raw`[0-5]?\d(?:[.,]\d+)?`;
+const SEXAGESIMAL_PATTERN = String.raw`\d{1,3}° ?${BELOW_SIXTY_PATTERN}['′’](?: ?${BELOW_SIXTY_PATTERN}["″”])?`;
+const ORDINATE_PATTERN = String.raw`[+\-−]?(?:${SEXAGESIMAL_PATTERN}|${DECIMAL_DEGREES_PATTERN})`;
 const COORDINATES_PATTERN = new RegExp(
-  String.raw`^\(?\s*${ORDINATE_PATTERN}([NS])?\s*[,;\s]\s*${ORDINATE_PATTERN}([EW])?\s*\)?$`,
+  String.raw`^\(? ?(${ORDINATE_PATTERN} ?[NS]?) ?[,; ] ?(${ORDINATE_PATTERN} ?[EW]?) ?\)?$`,
   'i',
 );
 
-function parseOrdinate(digits: string, hemisphere = ''): number {
-  const value = Number(digits.replace(',', '.').replace('−', '-'));
-  return /[SW]/i.test(hemisphere) ? -Math.abs(value) : value;
+function parseOrdinate(text: string): number {
+  const numbers = text.replace(/,/g, '.').match(/[\d.]+/g) ?? [];
+  const [degrees = 0, minutes = 0, seconds = 0] = numbers.map(Number);
+  const magnitudeDeg = degrees + minutes / 60 + seconds / 3600;
+  return /[-−SW]/i.test(text) ? -magnitudeDeg : magnitudeDeg;
 }
 
-/** Parses decimal degrees as map apps copy them: "60.17, 24.94", "60,17 24,94", "60.17° N, 24.94° E". */
+/**
+ * Parses coordinates as map apps copy them: "60.17, 24.94", "60,17 24,94", "60.17° N, 24.94° E"
+ * or 60°10'12"N 24°56'24"E.
+ */
 export function parseCoordinates(text: string): LatLon | null {
-  const match = COORDINATES_PATTERN.exec(text.trim());
+  // Collapsing whitespace first keeps the pattern from backtracking over long runs of it.
+  const match = COORDINATES_PATTERN.exec(text.trim().replace(/\s+/g, ' '));
   if (!match) {
     return null;
   }
-  const point = {
-    lat: parseOrdinate(match[1]!, match[2]),
-    lon: parseOrdinate(match[3]!, match[4]),
-  };
+  const point = { lat: parseOrdinate(match[1]!), lon: parseOrdinate(match[2]!) };
   return latLonSchema.safeParse(point).data ?? null;
 }

@@ -22,16 +22,22 @@ const toPosition = ({ lat, lon }: LatLon) => [lon, lat];
 
 /** Wraps an angle or a longitude into [-180, 180). */
 export function wrapDegrees(angleDeg: number): number {
-  return angleDeg - 360 * Math.floor((angleDeg + 180) / 360);
+  const remainderDeg = angleDeg % 360;
+  if (remainderDeg >= 180) {
+    return remainderDeg - 360;
+  }
+  return remainderDeg < -180 ? remainderDeg + 360 : remainderDeg;
 }
 
 export function computeDistanceM(from: LatLon, to: LatLon): number {
-  return distance(toPosition(from), toPosition(to), { units: 'radians' }) * EARTH_RADIUS_M;
+  const angleRad = distance(toPosition(from), toPosition(to), { units: 'radians' });
+  // Turf returns NaN for antipodes when rounding takes the haversine above 1.
+  return (Number.isNaN(angleRad) ? Math.PI : angleRad) * EARTH_RADIUS_M;
 }
 
 /** Returns the initial bearing in [0, 360), clockwise from true north. */
 export function computeBearingDeg(from: LatLon, to: LatLon): number {
-  return bearingToAzimuth(bearing(toPosition(from), toPosition(to)));
+  return bearingToAzimuth(bearing(toPosition(from), toPosition(to))) % 360;
 }
 
 /** Applies the spherical destination-point formula with δ = distanceM / EARTH_RADIUS_M. */
