@@ -17,7 +17,10 @@ const environmentSchema = z.object({
     .min(0)
     .max(MAX_PORT)
     .default(4000),
-  NOMINATIM_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https URL' }).optional(),
+  NOMINATIM_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http or https URL' })
+    .regex(/^[^@]*$/, 'must not contain a user name or password')
+    .optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number('must be a positive integer').int().min(1).default(300),
   TRUST_PROXY: z.coerce
     .number('must be the number of reverse proxies in front of the server')
