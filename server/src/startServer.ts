@@ -7,6 +7,7 @@ import { createLogger } from './api/logging';
 import type { Config } from './config';
 import { readDataset } from './db/dataset';
 import { createPool } from './db/pool';
+import { createNominatimPlaceSource } from './places/nominatim/createNominatimPlaceSource';
 import { createPostgisPlaceSource } from './places/postgis/createPostgisPlaceSource';
 import { withCoordinateSearch } from './places/withCoordinateSearch';
 import { createRoutePlanner } from './routing/createRoutePlanner';
@@ -19,7 +20,11 @@ export async function startServer(
   const pool = createPool(config.databaseUrl);
   pool.on('error', error => logger.warn({ error }, 'Idle database connection lost'));
 
-  const placeSource = withCoordinateSearch(createPostgisPlaceSource(pool));
+  const placeSource = withCoordinateSearch(
+    config.nominatimUrl
+      ? createNominatimPlaceSource(config.nominatimUrl)
+      : createPostgisPlaceSource(pool),
+  );
   const loadDataset = createDatasetLoader({
     readDataset: () => readDataset(pool),
     async openRoutePlanner(datasetId) {
