@@ -1,0 +1,81 @@
+import type { RouteOption } from '@northstep/core';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { requestPreciseFix } from '../../store/guidance/locationThunks';
+import { replanRoute } from '../../store/guidance/sessionThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUnits } from '../../store/settingsSlice';
+import { spacing } from '../../styles/tokens';
+import { formatDistance } from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Dialog } from '../common/Dialog';
+
+const FAILURE_MESSAGES = {
+  no_fix: 'Couldn’t find your location. Try again.',
+  no_connection: 'No connection. You can still follow the planned route.',
+  refused: 'No route from here. You can still follow the planned route.',
+};
+
+interface DistantOriginDialogProps {
+  route: RouteOption;
+  /** Distance from the user to the route's origin. */
+  distanceM: number;
+  onStart: (route: RouteOption, isJoiningRoute: boolean) => void;
+  onClose: () => void;
+}
+
+export function DistantOriginDialog({
+  route,
+  distanceM,
+  onStart,
+  onClose,
+}: DistantOriginDialogProps) {
+  const dispatch = useAppDispatch();
+  const units = useAppSelector(selectUnits);
+  const [status, setStatus] = useState<'idle' | 'planning' | keyof typeof FAILURE_MESSAGES>('idle');
+  const isOpenRef = useRef(true);
+
+  useEffect(() => {
+    isOpenRef.current = true;
+    return () => {
+      isOpenRef.current = false;
+    };
+  }, []);
+
+  async function startFromCurrentLocation() {
+    setStatus('planning');
+    const fix = await dispatch(requestPreciseFix());
+    const result = fix && (await dispatch(replanRoute(route, fix, null)));
+    if (!result || 'failure' in result) {
+      setStatus(result?.failure ?? 'no_fix');
+    } else if (isOpenRef.current) {
+      onStart(result.route, false);
+    }
+  }
+
+  return (
+    <Dialog
+      title="Start from your location?"
+      message={`This route begins at ${route.origin.name}, ${formatDistance(distanceM, units)} from you.`}
+      onClose={onClose}
+    >
+      {status !== 'idle' && status !== 'planning' && (
+        <AppText role="alert" color="errorText">
+          {FAILURE_MESSAGES[status]}
+        </AppText>
+      )}
+      <View style={styles.actions}>
+        <Button
+          label="Start from here"
+          isBusy={status === 'planning'}
+          onPress={startFromCurrentLocation}
+        />
+        <Button label="Keep planned route" variant="tonal" onPress={() => onStart(route, true)} />
+        <Button label="Cancel" variant="neutral" onPress={onClose} />
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { gap: spacing.sm } });
