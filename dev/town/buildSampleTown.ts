@@ -13,15 +13,19 @@ import { buildStreetWays } from './streetWays';
 const isRoutable = (feature: Feature): feature is TownWay =>
   isHighway(feature) && feature.tags.area !== 'yes';
 
-/** A shop has the address of the nearest house. A bus stop has none. */
-function buildBusinessNode({ point, tags }: Business, houses: readonly TownWay[]): TownNode {
+/** A shop has the address of the nearest house on its street. A bus stop has none. */
+function buildBusinessNode(
+  { point, streetName, tags }: Business,
+  houses: readonly TownWay[],
+): TownNode {
   if (tags.highway === 'bus_stop') {
     return createNode(point, tags);
   }
-  const distancesM = houses.map(({ points }) =>
+  const streetHouses = houses.filter(house => house.tags['addr:street'] === streetName);
+  const distancesM = streetHouses.map(({ points }) =>
     measureDistance(computeCentroid(points.slice(1)), point),
   );
-  const house = houses[distancesM.indexOf(Math.min(...distancesM))]!;
+  const house = streetHouses[distancesM.indexOf(Math.min(...distancesM))]!;
   const { building, ...addressTags } = house.tags;
   return createNode(point, { ...tags, ...addressTags });
 }

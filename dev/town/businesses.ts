@@ -1,23 +1,26 @@
 import type { Tags } from './features';
 import type { Point } from './geometry';
-import { locateRoadside } from './streetGraph';
+import { findHalfEdge, locateRoadside } from './streetGraph';
 
 /** Puts a business inside the house, near its front wall. */
 const SHOP_SETBACK_M = 8;
 
 export interface Business {
   point: Point;
+  streetName: string;
   tags: Tags;
 }
 
 /** Locates a business at `ratio` (0 to 1) of the right side of `edgeId`. */
 const defineBusiness = (edgeId: string, ratio: number, tags: Tags): Business => ({
   point: locateRoadside(edgeId, ratio, SHOP_SETBACK_M),
+  streetName: findHalfEdge(edgeId).street.name,
   tags,
 });
 
 const defineBusStop = (edgeId: string, name: string): Business => ({
   point: locateRoadside(edgeId, 0.5, -1.5),
+  streetName: findHalfEdge(edgeId).street.name,
   tags: { highway: 'bus_stop', public_transport: 'platform', name },
 });
 

@@ -1,37 +1,16 @@
+import { computeBox, doBoxesOverlap } from './box';
 import type { TownWay } from './features';
 import {
   intersectLines,
   listSegments,
   measureDistance,
   measureDistanceToLine,
-  type Line,
   type Point,
   type Segment,
 } from './geometry';
 
 /** A way that ends this near another way joins it. */
 const SNAP_TOLERANCE_M = 0.3;
-
-interface Box {
-  minX: number;
-  maxX: number;
-  minY: number;
-  maxY: number;
-}
-
-export function computeBox(line: Line, marginM: number): Box {
-  const xs = line.map(({ x }) => x);
-  const ys = line.map(({ y }) => y);
-  return {
-    minX: Math.min(...xs) - marginM,
-    maxX: Math.max(...xs) + marginM,
-    minY: Math.min(...ys) - marginM,
-    maxY: Math.max(...ys) + marginM,
-  };
-}
-
-export const doBoxesOverlap = (a: Box, b: Box): boolean =>
-  a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
 
 /** Prefers an existing vertex to a new one beside it. */
 function findSharedPoint(first: Segment, second: Segment): Point | undefined {

@@ -1,4 +1,4 @@
-import { computeBox, doBoxesOverlap } from './connectWays';
+import { computeBox, doBoxesOverlap } from './box';
 import { createWay, type TownWay } from './features';
 import {
   closeRing,
@@ -10,11 +10,11 @@ import {
   interpolateSegment,
   measureDistance,
   measureDistanceToLine,
-  measureLength,
   type Line,
+  type Point,
 } from './geometry';
 import { TOWN_NAME, TOWN_POSTCODE } from './layout';
-import { HALF_EDGES, traceRoadside, type HalfEdge } from './streetGraph';
+import { findPreviousEdge, HALF_EDGES, traceRoadside, type HalfEdge } from './streetGraph';
 import { STREETS, type Street } from './streets';
 
 const OLD_TOWN_CENTER = createPoint(-60, -20);
@@ -23,9 +23,10 @@ const PATH_CLEARANCE_M = 2;
 
 /** Terraces close the blocks of the old town. Detached houses stand in gardens around it. */
 const HOUSE_STYLES = {
-  terrace: { building: 'apartments', setbackM: 3, depthM: 22, lotWidthM: 21, gapM: 0, endGapM: 0 },
-  detached: { building: 'house', setbackM: 7, depthM: 15, lotWidthM: 24, gapM: 4, endGapM: 12 },
+  terrace: { building: 'apartments', setbackM: 3, depthM: 19, lotWidthM: 19, gapM: 0 },
+  detached: { building: 'house', setbackM: 6, depthM: 15, lotWidthM: 22, gapM: 3.5 },
 };
+const MIN_CORNER_FRONTAGE_M = 6;
 
 /** Returns a number in [0, 1) that depends on `seed` alone. */
 const computeNoise = (seed: number) => Math.abs(Math.sin(seed * 12.9898) * 43758.5453) % 1;
@@ -36,23 +37,43 @@ function selectHouseStyle({ centerLine }: HalfEdge) {
   return isOldTown ? HOUSE_STYLES.terrace : HOUSE_STYLES.detached;
 }
 
-/** Returns the footprints to the right of `edge`, in the order of the street's house numbers. */
-function buildFootprints(edge: HalfEdge): Line[] {
-  const { setbackM, depthM, lotWidthM, gapM, endGapM } = selectHouseStyle(edge);
+/** Returns the house that fills the corner at the start of `edge`, if the block has a corner there. */
+function buildCornerFootprints(edge: HalfEdge): Line[] {
+  const { setbackM, depthM } = selectHouseStyle(edge);
+  const frontLine = traceRoadside(edge, setbackM);
+  const backCorner = traceRoadside(edge, setbackM + depthM)[0]!;
+  const frontEnd = findNearestPoint(frontLine, backCorner);
+  const sideEnd = findNearestPoint(traceRoadside(findPreviousEdge(edge), setbackM), backCorner);
+  return measureDistance(frontLine[0]!, frontEnd) < MIN_CORNER_FRONTAGE_M
+    ? []
+    : [closeRing([frontLine[0]!, frontEnd, backCorner, sideEnd])];
+}
+
+/** Divides the frontage between the corners of `edge` into lots. */
+function buildRowFootprints(edge: HalfEdge): Line[] {
+  const { setbackM, depthM, lotWidthM, gapM } = selectHouseStyle(edge);
   const frontLine = traceRoadside(edge, setbackM);
   const backLine = traceRoadside(edge, setbackM + depthM);
-  const frontageM = measureLength(frontLine) - 2 * endGapM;
-  const lotCount = Math.round(frontageM / lotWidthM);
-  const footprints = Array.from({ length: lotCount }, (_, lotIndex) => {
+  const measureOffsetM = (backPoint: Point) =>
+    measureDistance(frontLine[0]!, findNearestPoint(frontLine, backPoint));
+  const startM = measureOffsetM(backLine[0]!);
+  const frontageM = measureOffsetM(backLine.at(-1)!) - startM;
+  const lotCount = Math.max(0, Math.round(frontageM / lotWidthM));
+  return Array.from({ length: lotCount }, (_, lotIndex) => {
     const depthRatio = 0.65 + 0.35 * computeNoise(HALF_EDGES.indexOf(edge) * 16 + lotIndex);
     const buildSideWall = (offsetM: number) => {
-      const front = interpolateLine(frontLine, endGapM + offsetM);
+      const front = interpolateLine(frontLine, startM + offsetM);
       return [front, interpolateSegment(front, findNearestPoint(backLine, front), depthRatio)];
     };
     const firstWall = buildSideWall((frontageM * lotIndex) / lotCount + gapM);
     const secondWall = buildSideWall((frontageM * (lotIndex + 1)) / lotCount - gapM);
     return closeRing([...firstWall.reverse(), ...secondWall]);
   });
+}
+
+/** Returns the footprints to the right of `edge`, in the order of the street's house numbers. */
+function buildFootprints(edge: HalfEdge): Line[] {
+  const footprints = [...buildCornerFootprints(edge), ...buildRowFootprints(edge)];
   return edge.isForward ? footprints : footprints.reverse();
 }
 

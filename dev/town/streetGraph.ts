@@ -71,7 +71,7 @@ function findNextEdge(edge: HalfEdge): HalfEdge {
   return edges[(edges.indexOf(findOppositeEdge(edge)) + 1) % edges.length]!;
 }
 
-function findPreviousEdge(edge: HalfEdge): HalfEdge {
+export function findPreviousEdge(edge: HalfEdge): HalfEdge {
   const edges = listOutgoingEdges(edge.fromId);
   return findOppositeEdge(edges.at(edges.indexOf(edge) - 1)!);
 }

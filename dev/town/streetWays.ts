@@ -23,6 +23,7 @@ import { hasSidewalks, ROUNDABOUT_JUNCTION_ID, type Street } from './streets';
 const CROSSING_SETBACK_M = 4;
 const ROUNDABOUT_RADIUS_M = 14;
 const BRIDGE_ABUTMENT_M = 8;
+const VERTEX_SNAP_DISTANCE_M = 1.5;
 
 const ROUNDABOUT_CENTER = locateJunction(ROUNDABOUT_JUNCTION_ID);
 const ROUNDABOUT_RING = createEllipse(ROUNDABOUT_CENTER, ROUNDABOUT_RADIUS_M, ROUNDABOUT_RADIUS_M);
@@ -55,10 +56,10 @@ function trimAtRoundabout({ centerLine, fromId, toId }: HalfEdge): Line {
     point => measureDistance(point, ROUNDABOUT_CENTER) > ROUNDABOUT_RADIUS_M + 2,
   );
   if (fromId === ROUNDABOUT_JUNCTION_ID) {
-    return [findNearestPoint(ROUNDABOUT_RING, outerPoints[0]!), ...outerPoints];
+    return [snapToLine(ROUNDABOUT_RING, outerPoints[0]!), ...outerPoints];
   }
   if (toId === ROUNDABOUT_JUNCTION_ID) {
-    return [...outerPoints, findNearestPoint(ROUNDABOUT_RING, outerPoints.at(-1)!)];
+    return [...outerPoints, snapToLine(ROUNDABOUT_RING, outerPoints.at(-1)!)];
   }
   return centerLine;
 }
@@ -82,11 +83,20 @@ function buildSidewalk(edge: HalfEdge): TownWay[] {
   return splitAtRiver(traceRoadside(edge), tags, edge.street);
 }
 
+/** Returns the nearest point of `line`, or a vertex within VERTEX_SNAP_DISTANCE_M of that point. */
+function snapToLine(line: Line, point: Point): Point {
+  const nearestPoint = findNearestPoint(line, point);
+  return (
+    line.find(vertex => measureDistance(vertex, nearestPoint) < VERTEX_SNAP_DISTANCE_M) ??
+    nearestPoint
+  );
+}
+
 /** Joins the two sidewalks of `edge` through the point of its centre line nearest to `near`. */
 export function buildCrossing(edge: HalfEdge, near: Point): Feature[] {
-  const center = findNearestPoint(edge.centerLine, near);
-  const rightEnd = findNearestPoint(traceRoadside(edge), center);
-  const leftEnd = findNearestPoint(traceRoadside(findOppositeEdge(edge)), center);
+  const center = snapToLine(edge.centerLine, near);
+  const rightEnd = snapToLine(traceRoadside(edge), center);
+  const leftEnd = snapToLine(traceRoadside(findOppositeEdge(edge)), center);
   const crossing = edge.street.highway === 'secondary' ? 'traffic_signals' : 'uncontrolled';
   const lit = getLitTag(edge.street);
   return [

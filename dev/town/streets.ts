@@ -45,7 +45,7 @@ export const STREETS: readonly Street[] = [
   defineStreet('Westgate', 'tertiary', 'A4 B4 C4 D4 E4'),
   defineStreet('Market Street', 'pedestrian', 'E4 F4 G4 H4'),
   defineStreet('Orchard Lane', 'living_street', 'K4 L4', { isUnlit: true }),
-  defineStreet('Mühlenstraße', 'residential', 'E5 D5 C5 B5 A6', { isOneWay: true }),
+  defineStreet('Mühlenstraße', 'residential', 'E5 D5 C5 B5 A5', { isOneWay: true }),
   defineStreet('Guild Street', 'tertiary', 'E5 F5 G5 H5 I5 J5 K5 L5'),
   defineStreet('North Quay', 'residential', 'A6 B6 C6 D6 E6 F6 G6 H6 I6 J6 K6 L6'),
   defineStreet('South Quay', 'tertiary', 'A7 B7 C7 D7 E7 F7 G7 H7 I7 J7 K7 L7'),
