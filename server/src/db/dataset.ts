@@ -1,0 +1,23 @@
+import type { Bounds } from '@northstep/core';
+import { DatabaseError, type Pool } from 'pg';
+
+const UNDEFINED_TABLE_SQLSTATE = '42P01';
+
+export interface Dataset {
+  /** Also the name of the dataset's tile directory in DATA_DIRECTORY. */
+  id: string;
+  coverage: Bounds;
+}
+
+/** Returns the live dataset, or null when nothing has been imported. */
+export async function readDataset(pool: Pool): Promise<Dataset | null> {
+  try {
+    const { rows } = await pool.query<Dataset>('SELECT id, coverage FROM dataset');
+    return rows[0] ?? null;
+  } catch (error) {
+    if (error instanceof DatabaseError && error.code === UNDEFINED_TABLE_SQLSTATE) {
+      return null;
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,94 @@
+import type { LatLon } from '@northstep/core';
+import { listCellTerms } from './gridCells';
+import { normalizeText, splitWords } from './splitWords';
+import { CATEGORY_SYNONYMS } from './vocabulary';
+
+/** In characters. The index compares only this much of a longer word. */
+const MAX_TERM_LENGTH = 20;
+/** Below this length, a query matches a category word only in full: "ba" does not list every bank. */
+const MIN_KEYWORD_PREFIX_LENGTH = 4;
+/** Places of at least this prominence are candidates at any distance. */
+const MIN_LANDMARK_PROMINENCE = 0.5;
+
+export const LANDMARK_TERM = '#landmark';
+export const STREET_TERM = '#street';
+
+/** How ä, ö, ü, å and ø are spelled on a keyboard that lacks them. */
+const DIGRAPHS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
+
+export interface PlaceDocument extends LatLon {
+  name: string;
+  otherNames: string[];
+  address: string;
+  /** Postcodes and branch names. */
+  qualifiers: string[];
+  /** The category and the cuisines. */
+  tagValues: string[];
+  prominence: number;
+  isStreet: boolean;
+}
+
+/** Normalized text: folded words, separated by one space. */
+export interface SearchText {
+  /** The displayed name comes first. */
+  names: string[];
+  /** Words for the place's category. */
+  keywords: string;
+  /** The address and the qualifiers. They narrow a query but do not match one alone. */
+  context: string;
+}
+
+export function toNameTerm(word: string): string {
+  return [...word].slice(0, MAX_TERM_LENGTH).join('');
+}
+
+export function toContextTerm(word: string): string {
+  return `@${toNameTerm(word)}`;
+}
+
+export function toFullNameTerm(words: string[]): string {
+  return `=${toNameTerm(words.join(''))}`;
+}
+
+export function listPrefixes(word: string): string[] {
+  let prefix = '';
+  return [...toNameTerm(word)].map(character => (prefix += character));
+}
+
+/** A prefix runs on into the following words, so "mcdonalds" and "rkioski" need no punctuation. */
+function listNameTerms(name: string): string[] {
+  const words = name.split(' ');
+  const prefixes = words.flatMap((_, index) => listPrefixes(words.slice(index).join('')));
+  return [toFullNameTerm(words), ...prefixes];
+}
+
+function listKeywordTerms(keyword: string): string[] {
+  return [toNameTerm(keyword), ...listPrefixes(keyword).slice(MIN_KEYWORD_PREFIX_LENGTH - 1)];
+}
+
+function spellWithDigraphs(name: string): string {
+  return name.toLowerCase().replace(/[äöüåø]/g, letter => DIGRAPHS[letter]!);
+}
+
+function deduplicate(values: string[]): string[] {
+  return [...new Set(values)];
+}
+
+/** Returns the text that ranks `document` and the terms under which the index finds it. */
+export function buildIndexEntry(document: PlaceDocument): SearchText & { terms: string[] } {
+  const { name, otherNames, address, qualifiers, tagValues, prominence, isStreet } = document;
+  const names = deduplicate([name, spellWithDigraphs(name), ...otherNames].map(normalizeText));
+  const keywords = deduplicate(
+    tagValues.flatMap(value => splitWords(`${value} ${CATEGORY_SYNONYMS.get(value) ?? ''}`)),
+  );
+  const contextWords = deduplicate([address, ...qualifiers].flatMap(splitWords));
+  const terms = deduplicate([
+    ...names.flatMap(listNameTerms),
+    ...keywords.flatMap(listKeywordTerms),
+    ...[...contextWords, ...keywords].flatMap(listPrefixes).map(toContextTerm),
+    ...listCellTerms(document),
+    ...(prominence >= MIN_LANDMARK_PROMINENCE ? [LANDMARK_TERM] : []),
+    ...(isStreet ? [STREET_TERM] : []),
+  ]);
+  return { names, keywords: keywords.join(' '), context: contextWords.join(' '), terms };
+}

@@ -1,0 +1,103 @@
+import type { SearchText } from './indexEntry';
+import type { Token } from './parseQuery';
+
+/** How well a spelling matches, by where it was found and by whether it is a whole word. */
+const QUALITIES = {
+  name: { wholeWord: 1, prefix: 0.8 },
+  /** The spelling runs on from one word of the name into the next. */
+  joinedName: { wholeWord: 1, prefix: 0.7 },
+  keywords: { wholeWord: 0.9, prefix: 0.6 },
+  context: { wholeWord: 0.7, prefix: 0.5 },
+};
+
+/** Multiplies the share of the name's characters that the query matched. */
+const COVERAGE_WEIGHT = 0.3;
+const NAME_START_BONUS = 0.15;
+const OTHER_NAME_PENALTY = 0.05;
+/** Every place of a category that the query names gets this score, so distance orders them. */
+const CATEGORY_SCORE = 1.35;
+
+interface Match {
+  quality: number;
+  /** The matched range of the name without its spaces. It is empty for a match elsewhere. */
+  start: number;
+  end: number;
+}
+
+function selectBestMatch(matches: Match[]): Match {
+  const noMatch = { quality: 0, start: 0, end: 0 };
+  return matches.reduce((best, match) => (match.quality > best.quality ? match : best), noMatch);
+}
+
+function listNameMatches({ spellings }: Token, nameWords: string[]): Match[] {
+  const letters = nameWords.join('');
+  const boundaries = [0];
+  nameWords.forEach((word, index) => boundaries.push(boundaries[index]! + word.length));
+
+  const matches: Match[] = [];
+  for (const { text, weight } of spellings) {
+    nameWords.forEach((word, index) => {
+      const start = boundaries[index]!;
+      if (letters.startsWith(text, start)) {
+        const end = start + text.length;
+        const { wholeWord, prefix } = QUALITIES[text.length > word.length ? 'joinedName' : 'name'];
+        const quality = weight * (boundaries.includes(end) ? wholeWord : prefix);
+        matches.push({ quality, start, end });
+      }
+    });
+  }
+  return matches;
+}
+
+function matchField({ spellings }: Token, place: SearchText, field: 'keywords' | 'context'): Match {
+  const paddedWords = ` ${place[field]} `;
+  const { wholeWord, prefix } = QUALITIES[field];
+  const qualities = spellings
+    .filter(({ text }) => paddedWords.includes(` ${text}`))
+    .map(({ text, weight }) => weight * (paddedWords.includes(` ${text} `) ? wholeWord : prefix));
+  return { quality: Math.max(0, ...qualities), start: 0, end: 0 };
+}
+
+function computeMeanQuality(matches: Match[]): number {
+  return matches.reduce((sum, match) => sum + match.quality, 0) / matches.length;
+}
+
+function countMatchedCharacters(matches: Match[]): number {
+  const offsets = new Set<number>();
+  for (const { start, end } of matches) {
+    for (let offset = start; offset < end; offset++) {
+      offsets.add(offset);
+    }
+  }
+  return offsets.size;
+}
+
+function scoreName(tokens: Token[], name: string, fieldMatches: Match[]): number {
+  const nameWords = name.split(' ');
+  const matches = tokens.map((token, index) =>
+    selectBestMatch([...listNameMatches(token, nameWords), fieldMatches[index]!]),
+  );
+  if (matches.some(match => match.quality === 0)) {
+    return 0;
+  }
+  const coverage = countMatchedCharacters(matches) / Math.max(1, nameWords.join('').length);
+  const matchesStart = matches.some(({ start, end }) => start === 0 && end > 0);
+  return (
+    computeMeanQuality(matches) + COVERAGE_WEIGHT * coverage + (matchesStart ? NAME_START_BONUS : 0)
+  );
+}
+
+/** Rates how well `place` matches: 1.45 for its full name, and 0 if any token is missing. */
+export function scoreText(tokens: Token[], place: SearchText): number {
+  const keywordMatches = tokens.map(token => matchField(token, place, 'keywords'));
+  if (keywordMatches.every(match => match.quality === QUALITIES.keywords.wholeWord)) {
+    return CATEGORY_SCORE;
+  }
+  const fieldMatches = tokens.map((token, index) =>
+    selectBestMatch([keywordMatches[index]!, matchField(token, place, 'context')]),
+  );
+  const scores = place.names.map(
+    (name, index) => scoreName(tokens, name, fieldMatches) - (index > 0 ? OTHER_NAME_PENALTY : 0),
+  );
+  return Math.max(0, ...scores);
+}
