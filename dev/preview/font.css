@@ -1,0 +1,5 @@
+@font-face {
+  font-family: Comfortaa-Bold;
+  src: url('../../mobile/src/assets/fonts/Comfortaa-Bold.ttf');
+  font-weight: 400 700;
+}

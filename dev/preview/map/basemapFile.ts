@@ -1,0 +1,1 @@
+export const BASEMAP_FILE_NAME = 'basemap.geojson';
