@@ -1,0 +1,27 @@
+import {
+  computeBearingDeg,
+  computeTurnAngleDeg,
+  interpolatePoint,
+  type Path,
+} from '@northstep/core';
+
+/** Returns the bearing of the straight line between two offsets. */
+export function computeChordBearingDeg(path: Path, startM: number, endM: number): number {
+  return computeBearingDeg(interpolatePoint(path, startM), interpolatePoint(path, endM));
+}
+
+/** Returns the turn between the `windowM` before `startM` and the `windowM` after `endM`. */
+export function computeNetTurnDeg(
+  path: Path,
+  startM: number,
+  endM: number,
+  windowM: number,
+): number {
+  if (startM <= 0 || endM >= path.lengthM) {
+    return 0;
+  }
+  return computeTurnAngleDeg(
+    computeChordBearingDeg(path, startM - windowM, startM),
+    computeChordBearingDeg(path, endM, endM + windowM),
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  MAX_ROUTE_COUNT,
+  type Bounds,
+  type LatLon,
+  type RouteRequest,
+  type TravelMode,
+} from '@northstep/core';
+
+/** Reaches a path from the middle of a lake or a forest, and a road from a pedestrian zone. */
+export const MAX_SNAP_DISTANCE_M = 1000;
+/** Outside the extract the nearest known way is not the nearest way. */
+export const MAX_UNCOVERED_SNAP_DISTANCE_M = 100;
+
+/** A way that connects to fewer nodes is an island, such as a courtyard or a platform. */
+const MIN_REACHABLE_NODE_COUNT = 100;
+const HEADING_TOLERANCE_DEG = 60;
+const STAIRS_PENALTY_SEC = 3600;
+
+const COSTINGS: Record<TravelMode, string> = { walk: 'pedestrian', bike: 'bicycle', car: 'auto' };
+
+function isInsideBounds({ lat, lon }: LatLon, { south, west, north, east }: Bounds): boolean {
+  const isInsideLon = west <= east ? lon >= west && lon <= east : lon >= west || lon <= east;
+  return isInsideLon && lat >= south && lat <= north;
+}
+
+export interface SnapOptions {
+  coverage: Bounds;
+  /** Every way within this distance is a candidate; with 0, only the nearest is. */
+  radiusM: number;
+}
+
+function buildLocation(point: LatLon, { coverage, radiusM }: SnapOptions) {
+  return {
+    lat: point.lat,
+    lon: point.lon,
+    radius: radiusM,
+    minimum_reachability: MIN_REACHABLE_NODE_COUNT,
+    search_cutoff: isInsideBounds(point, coverage)
+      ? MAX_SNAP_DISTANCE_M
+      : MAX_UNCOVERED_SNAP_DISTANCE_M,
+    search_filter: { exclude_tunnel: true, exclude_ferry: true },
+  };
+}
+
+export function buildRouteQuery(request: RouteRequest, snapOptions: SnapOptions) {
+  const { mode, from, to, headingDeg, avoidStairs, preferLit } = request;
+  const heading =
+    headingDeg === undefined
+      ? {}
+      : { heading: Math.round(headingDeg) % 360, heading_tolerance: HEADING_TOLERANCE_DEG };
+  return {
+    locations: [
+      { ...buildLocation(from, snapOptions), ...heading },
+      buildLocation(to, snapOptions),
+    ],
+    costing: COSTINGS[mode],
+    costing_options: {
+      pedestrian: {
+        ...(avoidStairs && { step_penalty: STAIRS_PENALTY_SEC }),
+        ...(preferLit && { use_lit: 1 }),
+      },
+    },
+    alternates: MAX_ROUTE_COUNT - 1,
+  };
+}
