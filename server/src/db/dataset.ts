@@ -7,12 +7,16 @@ export interface Dataset {
   /** Also the name of the dataset's tile directory in DATA_DIRECTORY. */
   id: string;
   coverage: Bounds;
+  /** Absolute path of the imported extract on the machine that imported it. */
+  extractPath: string;
 }
 
 /** Returns the live dataset, or null when nothing has been imported. */
 export async function readDataset(pool: Pool): Promise<Dataset | null> {
   try {
-    const { rows } = await pool.query<Dataset>('SELECT id, coverage FROM dataset');
+    const { rows } = await pool.query<Dataset>(
+      'SELECT id, coverage, extract_path AS "extractPath" FROM dataset',
+    );
     return rows[0] ?? null;
   } catch (error) {
     if (error instanceof DatabaseError && error.code === UNDEFINED_TABLE_SQLSTATE) {

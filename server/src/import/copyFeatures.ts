@@ -10,7 +10,7 @@ const EXPORT_CONFIG_PATH = path.join(__dirname, 'osmium.json');
 
 const COPY_STATEMENT = `
   COPY osm_features (geom, osm_type, osm_number, tags) FROM STDIN
-  WHERE tags ?| ARRAY['name', 'addr:housenumber', 'highway', 'entrance', 'amenity', 'shop']`;
+  WHERE tags ?| ARRAY['name', 'addr:housenumber', 'highway', 'railway', 'entrance', 'amenity', 'shop']`;
 
 /** Streams `osmium export` into osm_features and returns the number of rows. */
 export async function copyFeatures(

@@ -45,10 +45,10 @@ export async function removeUnusedDatasets(client: Client, dataDirectory: string
  * Makes the staging schema the live one. Renaming a schema locks none of its tables, so the swap
  * neither waits for a query nor blocks one.
  */
-export async function publishDataset(client: Client, { id, coverage }: Dataset): Promise<void> {
+export async function publishDataset(client: Client, dataset: Dataset): Promise<void> {
   await client.query(
-    'CREATE TABLE dataset AS SELECT $1::text AS id, $2::json AS coverage, now() AS imported_at',
-    [id, coverage],
+    'CREATE TABLE dataset AS SELECT $1::text AS id, $2::json AS coverage, $3::text AS extract_path',
+    [dataset.id, dataset.coverage, dataset.extractPath],
   );
   // The statements of one query string run in one transaction.
   await client.query(`

@@ -70,7 +70,7 @@ async function buildDataset(client: Client, options: ImportOptions): Promise<Dat
     },
     signal => buildTables(client, options, signal),
   ]);
-  return { id, coverage };
+  return { id, coverage, extractPath };
 }
 
 /**
