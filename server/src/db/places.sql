@@ -77,6 +77,7 @@ SELECT
   CASE
     WHEN tags ? 'waterway' THEN 0.02
     WHEN tags ?| ARRAY['public_transport', 'railway'] OR category = 'bus_stop' THEN 0.004
+    WHEN tags ?| ARRAY['place', 'natural'] OR category = 'park' THEN 0.002
     ELSE 0.0004
   END::float AS duplicate_radius_deg
 FROM named_features
@@ -160,7 +161,7 @@ CREATE TABLE places (
   prominence real NOT NULL,
   -- Normalized text for ranking. The first of `names` is the displayed one.
   names text[] NOT NULL,
-  keywords text NOT NULL,
+  keywords text[] NOT NULL,
   context text NOT NULL,
   terms tsvector NOT NULL
 );

@@ -17,7 +17,7 @@ const INSERT_BATCH = `
   SELECT
     id, street_key, name, address, category, ST_Y(location::geometry), ST_X(location::geometry),
     prominence, names, keywords, context, array_to_tsvector(string_to_array(terms, ' '))
-  FROM json_to_recordset($1) AS entries ("documentIndex" int, names text[], keywords text, context text, terms text)
+  FROM json_to_recordset($1) AS entries ("documentIndex" int, names text[], keywords text[], context text, terms text)
   JOIN place_documents ON document_index = "documentIndex"
   ORDER BY document_index`;
 

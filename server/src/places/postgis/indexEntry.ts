@@ -32,8 +32,8 @@ export interface PlaceDocument extends LatLon {
 export interface SearchText {
   /** The displayed name comes first. */
   names: string[];
-  /** Words for the place's category. */
-  keywords: string;
+  /** Words and phrases for the place's category. */
+  keywords: string[];
   /** The address and the qualifiers. They narrow a query but do not match one alone. */
   context: string;
 }
@@ -79,16 +79,17 @@ export function buildIndexEntry(document: PlaceDocument): SearchText & { terms: 
   const { name, otherNames, address, qualifiers, tagValues, prominence, isStreet } = document;
   const names = deduplicate([name, spellWithDigraphs(name), ...otherNames].map(normalizeText));
   const keywords = deduplicate(
-    tagValues.flatMap(value => splitWords(`${value} ${CATEGORY_SYNONYMS.get(value) ?? ''}`)),
+    tagValues.flatMap(value => [value, ...(CATEGORY_SYNONYMS.get(value) ?? [])]).map(normalizeText),
   );
+  const categoryWords = keywords.flatMap(splitWords);
   const contextWords = deduplicate([address, ...qualifiers].flatMap(splitWords));
   const terms = deduplicate([
     ...names.flatMap(listNameTerms),
-    ...keywords.flatMap(listKeywordTerms),
-    ...[...contextWords, ...keywords].flatMap(listPrefixes).map(toContextTerm),
+    ...categoryWords.flatMap(listKeywordTerms),
+    ...[...contextWords, ...categoryWords].flatMap(listPrefixes).map(toContextTerm),
     ...listCellTerms(document),
     ...(prominence >= MIN_LANDMARK_PROMINENCE ? [LANDMARK_TERM] : []),
     ...(isStreet ? [STREET_TERM] : []),
   ]);
-  return { names, keywords: keywords.join(' '), context: contextWords.join(' '), terms };
+  return { names, keywords, context: contextWords.join(' '), terms };
 }

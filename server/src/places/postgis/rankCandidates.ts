@@ -8,6 +8,7 @@ export const DISTANCE_WEIGHT = 0.1;
 export const DISTANCE_SCALE_M = 300;
 
 export interface ScoredCandidate extends Candidate {
+  textScore: number;
   score: number;
 }
 
@@ -19,14 +20,29 @@ export function scoreCandidates(tokens: Token[], candidates: Candidate[]): Score
       textScore +
       PROMINENCE_WEIGHT * candidate.prominence -
       DISTANCE_WEIGHT * Math.log1p(candidate.distanceM / DISTANCE_SCALE_M);
-    return textScore > 0 ? [{ ...candidate, score }] : [];
+    return textScore > 0 ? [{ ...candidate, textScore, score }] : [];
   });
+}
+
+/**
+ * Reorders the branches of each chain by distance, within the positions that they hold. One branch
+ * with a Wikipedia article must not precede a nearer one.
+ */
+function sortBranchesByDistance(candidates: ScoredCandidate[]): ScoredCandidate[] {
+  const getChainKey = ({ names, category, textScore }: ScoredCandidate) =>
+    `${names[0]}/${category}/${textScore}`;
+  const branchesByChain = new Map<string, ScoredCandidate[]>();
+  for (const branch of candidates.toSorted((left, right) => left.distanceM - right.distanceM)) {
+    const chainKey = getChainKey(branch);
+    branchesByChain.set(chainKey, [...(branchesByChain.get(chainKey) ?? []), branch]);
+  }
+  return candidates.map(candidate => branchesByChain.get(getChainKey(candidate))!.shift()!);
 }
 
 /** Returns each place once, best first. */
 export function rankCandidates(candidates: ScoredCandidate[]): Candidate[] {
-  const sortedCandidates = candidates.toSorted(
-    (left, right) => right.score - left.score || left.id.localeCompare(right.id),
-  );
-  return [...new Map(sortedCandidates.map(candidate => [candidate.id, candidate])).values()];
+  const uniqueCandidates = candidates
+    .toSorted((left, right) => right.score - left.score || (left.id < right.id ? -1 : 1))
+    .filter(({ id }, index, all) => all.findIndex(other => other.id === id) === index);
+  return sortBranchesByDistance(uniqueCandidates);
 }

@@ -49,8 +49,8 @@ function listNameMatches({ spellings }: Token, nameWords: string[]): Match[] {
   return matches;
 }
 
-function matchField({ spellings }: Token, place: SearchText, field: 'keywords' | 'context'): Match {
-  const paddedWords = ` ${place[field]} `;
+function matchField({ spellings }: Token, field: 'keywords' | 'context', words: string): Match {
+  const paddedWords = ` ${words} `;
   const { wholeWord, prefix } = QUALITIES[field];
   const qualities = spellings
     .filter(({ text }) => paddedWords.includes(` ${text}`))
@@ -89,12 +89,14 @@ function scoreName(tokens: Token[], name: string, fieldMatches: Match[]): number
 
 /** Rates how well `place` matches: 1.45 for its full name, and 0 if any token is missing. */
 export function scoreText(tokens: Token[], place: SearchText): number {
-  const keywordMatches = tokens.map(token => matchField(token, place, 'keywords'));
-  if (keywordMatches.every(match => match.quality === QUALITIES.keywords.wholeWord)) {
+  if (place.keywords.includes(tokens.map(token => token.word).join(' '))) {
     return CATEGORY_SCORE;
   }
-  const fieldMatches = tokens.map((token, index) =>
-    selectBestMatch([keywordMatches[index]!, matchField(token, place, 'context')]),
+  const fieldMatches = tokens.map(token =>
+    selectBestMatch([
+      matchField(token, 'keywords', place.keywords.join(' ')),
+      matchField(token, 'context', place.context),
+    ]),
   );
   const scores = place.names.map(
     (name, index) => scoreName(tokens, name, fieldMatches) - (index > 0 ? OTHER_NAME_PENALTY : 0),
