@@ -3,6 +3,9 @@ import { listCorners } from '../utils/bounds';
 import { appStarted } from './actions';
 import {
   BROWSE_ZOOM,
+  PLACE_ZOOM,
+  categorySearched,
+  selectCategoryRequest,
   framingRequested,
   openingViewFramed,
   selectIsOpeningView,
@@ -12,7 +15,10 @@ import { geoQueries } from './geoQueries';
 import { selectLastFix } from './guidance/locationSlice';
 import type { StartAppListening } from './types';
 
-/** Opens the Map on the covered area, and on the user as soon as there is a fix. */
+/** Category results are framed with this many of the nearest places in view. */
+const FRAMED_PLACE_COUNT = 8;
+
+/** Frames the Map: on the covered area, then on the first fix, and on category results. */
 export function startBrowseListeners(startListening: StartAppListening): void {
   startListening({
     matcher: isAnyOf(appStarted, connectionChanged),
@@ -31,6 +37,19 @@ export function startBrowseListeners(startListening: StartAppListening): void {
     predicate: (_action, state) => selectIsOpeningView(state) && selectLastFix(state) !== null,
     effect(_action, { dispatch, getState }) {
       dispatch(framingRequested({ points: [selectLastFix(getState())!], maxZoom: BROWSE_ZOOM }));
+    },
+  });
+
+  startListening({
+    actionCreator: categorySearched,
+    async effect({ payload: request }, { dispatch, getState }) {
+      const { data: places = [] } = await dispatch(
+        geoQueries.endpoints.findPlacesByCategory.initiate(request, { subscribe: false }),
+      );
+      if (places.length > 0 && selectCategoryRequest(getState()) === request) {
+        const points = [request.near, ...places.slice(0, FRAMED_PLACE_COUNT)];
+        dispatch(framingRequested({ points, maxZoom: PLACE_ZOOM }));
+      }
     },
   });
 }

@@ -35,3 +35,6 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 16 },
   captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
+
+/** From this system font scale, layouts with text side by side stack it. */
+export const LARGE_FONT_SCALE = 1.5;

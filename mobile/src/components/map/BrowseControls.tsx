@@ -1,0 +1,46 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { recenterOnUser } from '../../store/browseThunks';
+import { selectLocationStatus } from '../../store/guidance/locationSlice';
+import { shareCurrentLocation } from '../../store/guidance/locationThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { spacing } from '../../styles/tokens';
+import { IconButton } from '../common/IconButton';
+
+/** The Map's floating buttons. Without a location, LocationNotice takes their position. */
+export function BrowseControls() {
+  const dispatch = useAppDispatch();
+  const locationStatus = useAppSelector(selectLocationStatus);
+  const [isSharing, setIsSharing] = useState(false);
+
+  async function shareLocation() {
+    setIsSharing(true);
+    await dispatch(shareCurrentLocation());
+    setIsSharing(false);
+  }
+
+  if (locationStatus !== 'granted' && locationStatus !== 'approximate') {
+    return null;
+  }
+  return (
+    <View pointerEvents="box-none" style={styles.column}>
+      <IconButton
+        icon={Share2}
+        label="Share location"
+        variant="floating"
+        isBusy={isSharing}
+        onPress={shareLocation}
+      />
+      <IconButton
+        icon={LocateFixed}
+        label="Recenter"
+        variant="floating"
+        onPress={() => dispatch(recenterOnUser())}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ column: { alignItems: 'flex-end', gap: spacing.md } });

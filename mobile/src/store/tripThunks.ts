@@ -1,0 +1,22 @@
+import type { Place } from '@northstep/core';
+import { selectLastFix } from './guidance/locationSlice';
+import { requestPreciseFix } from './guidance/locationThunks';
+import { selectSettings } from './settingsSlice';
+import { locatingFinished, locatingStarted, tripStarted } from './tripSlice';
+import type { AppThunk } from './types';
+
+/** Measures the position that stands for "Current location" in the trip. */
+export function locateUser(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    dispatch(locatingStarted());
+    const fix = (await dispatch(requestPreciseFix())) ?? selectLastFix(getState());
+    dispatch(locatingFinished(fix && { lat: fix.lat, lon: fix.lon }));
+  };
+}
+
+export function startTrip(destination: Place): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(tripStarted({ destination, mode: selectSettings(getState()).defaultMode }));
+    void dispatch(locateUser());
+  };
+}
