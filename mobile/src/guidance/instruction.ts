@@ -4,8 +4,8 @@ import type { RouteGeometry } from './routeGeometry';
 
 /** The opening instruction stays until the user has covered this much of the route. */
 export const SET_OFF_DISTANCE_M = 10;
-/** A turn's instruction stays until the user is this far past the corner. */
-export const CORNER_PASSED_DISTANCE_M = 5;
+/** The user is at a corner within this distance before or after it. */
+export const CORNER_DISTANCE_M = 5;
 /** A second maneuver this soon after the first is announced with it: about 40 s on foot. */
 export const CLOSE_MANEUVER_DISTANCE_M: Record<TravelMode, number> = {
   walk: 50,
@@ -34,10 +34,7 @@ export interface Remaining {
 /** Returns the first step whose corner is not behind the user. */
 function findUpcomingStepIndex({ steps }: RouteGeometry, { stepIndex, estimate }: RouteProgress) {
   let index = Math.min(stepIndex + 1, steps.length - 1);
-  while (
-    index > 1 &&
-    estimate.offsetM < steps[index - 1]!.startOffsetM + CORNER_PASSED_DISTANCE_M
-  ) {
+  while (index > 1 && estimate.offsetM < steps[index - 1]!.startOffsetM + CORNER_DISTANCE_M) {
     index--;
   }
   return index;
@@ -55,18 +52,19 @@ export function getInstruction(
     upcomingIndex <= 1 && furthestOffsetM < Math.min(SET_OFF_DISTANCE_M, upcomingOffsetM);
   const index = isOpening ? 0 : upcomingIndex;
   const step = route.steps[index]!;
-  const turnPhase = index <= progress.stepIndex ? 'now' : 'ahead';
+  const distanceM = Math.max(0, upcomingOffsetM - offsetM);
+  const turnPhase = index <= progress.stepIndex || distanceM < CORNER_DISTANCE_M ? 'now' : 'ahead';
   const isNextStepClose = step.distanceM <= CLOSE_MANEUVER_DISTANCE_M[route.mode];
   return {
     phase: isOpening ? 'opening' : turnPhase,
     step,
-    distanceM: Math.max(0, upcomingOffsetM - offsetM),
+    distanceM,
     thenStep: (isNextStepClose && route.steps[index + 1]) || null,
   };
 }
 
 /** Returns the step that contains the user's offset, which `stepIndex` runs ahead of near a corner. */
-export function findTravelledStepIndex({ steps }: RouteGeometry, progress: RouteProgress): number {
+function findTravelledStepIndex({ steps }: RouteGeometry, progress: RouteProgress): number {
   let index = progress.stepIndex;
   while (index > 0 && steps[index]!.startOffsetM > progress.estimate.offsetM) {
     index--;

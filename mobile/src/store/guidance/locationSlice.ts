@@ -32,10 +32,7 @@ export const locationSlice = createSlice({
   initialState,
   reducers: {
     permissionChanged(state, { payload }: PayloadAction<LocationPermission>) {
-      // Android reports `blocked` only from a request; a later check reports it as `denied`.
-      if (!(state.permission === 'blocked' && payload === 'denied')) {
-        state.permission = payload;
-      }
+      state.permission = payload;
       if (!canLocate(state)) {
         state.lastFix = null;
       }

@@ -8,10 +8,6 @@ import { selectLastFix } from './locationSlice';
 import { handleLocationError } from './locationThunks';
 import { selectActiveRoute } from './selectors';
 
-export const WATCH_RESTART_DELAY_MS = 10_000;
-
-type Timer = ReturnType<typeof setTimeout>;
-
 /**
  * Starts a position watch and enforces `profile` on it, because iOS ignores the interval.
  * The last fix within an interval is delivered at its end, since no other follows once the user stops.
@@ -20,8 +16,7 @@ export function trackLocation(profile: LocationProfile): AppThunk<Unsubscribe> {
   return (dispatch, getState, { location }) => {
     let hasAcceptedFix = false;
     let pendingFix: Fix | null = null;
-    let intervalTimer: Timer | undefined;
-    let restartTimer: Timer | undefined;
+    let intervalTimer: ReturnType<typeof setTimeout> | undefined;
 
     function isSignificant(fix: Fix): boolean {
       const previous = selectLastFix(getState());
@@ -49,7 +44,6 @@ export function trackLocation(profile: LocationProfile): AppThunk<Unsubscribe> {
     }
 
     function handleFix(fix: Fix) {
-      clearTimeout(restartTimer);
       pendingFix = fix;
       if (intervalTimer === undefined) {
         acceptPendingFix();
@@ -57,25 +51,16 @@ export function trackLocation(profile: LocationProfile): AppThunk<Unsubscribe> {
     }
 
     function handleError(error: LocationError) {
-      // On Android a watch that starts while location is off stays silent after it is switched on.
       if (error.reason === 'disabled') {
         pendingFix = null;
-        clearTimeout(restartTimer);
-        restartTimer = setTimeout(restartWatch, WATCH_RESTART_DELAY_MS);
       }
       dispatch(handleLocationError(error));
     }
 
-    function restartWatch() {
-      stopWatch();
-      stopWatch = location.watchPosition(profile, handleFix, handleError);
-    }
-
-    let stopWatch = location.watchPosition(profile, handleFix, handleError);
+    const stopWatch = location.watchPosition(profile, handleFix, handleError);
     return () => {
       stopWatch();
       clearTimeout(intervalTimer);
-      clearTimeout(restartTimer);
     };
   };
 }
