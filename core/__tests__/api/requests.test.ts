@@ -73,6 +73,13 @@ describe('reverseRequestSchema', () => {
     expect(reverseRequestSchema.safeParse({ lat: '0', lon }).success).toBe(false);
   });
 
+  test('reads a vanishingly small coordinate as 0', () => {
+    expect(reverseRequestSchema.parse({ lat: '1e-200', lon: '-5e-324' })).toEqual({
+      lat: 0,
+      lon: 0,
+    });
+  });
+
   test('reads every coordinate as JavaScript prints it, exponents included', () => {
     fc.assert(
       fc.property(createDoubleArbitrary(-90, 90), createDoubleArbitrary(-180, 180), (lat, lon) => {

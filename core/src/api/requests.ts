@@ -12,7 +12,9 @@ const decimalParameter = z
   .string()
   .trim()
   .regex(/^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i, 'Expected a decimal number')
-  .transform(Number);
+  .transform(Number)
+  // PostgreSQL raises an underflow error when it squares a number such as 1e-200.
+  .transform(value => (Math.abs(value) < Number.EPSILON ? 0 : value));
 
 const latParameter = decimalParameter.pipe(latitudeSchema);
 const lonParameter = decimalParameter.pipe(longitudeSchema);

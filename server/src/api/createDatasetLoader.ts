@@ -17,8 +17,7 @@ interface DatasetLoaderOptions {
  * so an import's tiles go live together with its tables.
  */
 export function createDatasetLoader({ readDataset, openRoutePlanner }: DatasetLoaderOptions) {
-  // Never evicted: Valhalla caches its per-thread engines by the memory address of an Actor's
-  // config, so a new Actor at a collected one's address would route on the old tiles.
+  // Never evicted, because a Valhalla Actor lives as long as the process in any case.
   const routePlannersById = new Map<string, Promise<RoutePlanner>>();
 
   function getRoutePlanner(datasetId: string): Promise<RoutePlanner> {

@@ -1,4 +1,5 @@
 import { formatCoordinates, type LatLon, type Place } from '@northstep/core';
+import { buildPointPlace } from '../buildPointPlace';
 import type { NominatimResult } from './nominatimResponses';
 
 /** Nominatim's ranks: a lower one is an area such as a suburb or a country, a higher one a house. */
@@ -59,11 +60,10 @@ export function convertResult(result: NominatimResult, source: Place['source']):
 
 /** Outside its data Nominatim returns the whole country, which does not name a point. */
 export function convertReverseResult(result: NominatimResult | null, point: LatLon): Place {
-  const pointPlace = { id: `point:${point.lat},${point.lon}`, ...point, source: 'search' } as const;
   const name = result && result.place_rank >= MIN_STREET_RANK && formatStreetAddress(result);
   if (!name) {
-    return { ...pointPlace, name: formatCoordinates(point), address: '', category: null };
+    return buildPointPlace(point);
   }
   const category = result.address.house_number ? 'address' : 'street';
-  return { ...pointPlace, name, address: formatAddress(result, name), category };
+  return buildPointPlace(point, { name, address: formatAddress(result, name), category });
 }
