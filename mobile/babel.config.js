@@ -7,7 +7,11 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     [
       'module:react-native-dotenv',
-      { path: path.join(__dirname, '../.env'), allowlist: ['API_BASE_URL', 'GOOGLE_MAPS_API_KEY'] },
+      {
+        path: path.join(__dirname, '../.env'),
+        quiet: true,
+        allowlist: ['API_BASE_URL', 'GOOGLE_MAPS_API_KEY'],
+      },
     ],
     'react-native-worklets/plugin',
   ],

@@ -15,8 +15,11 @@ export interface LocationProfile {
   minIntervalMs: number;
 }
 
-/** `denied` can be requested again; `blocked` changes only in the system settings. */
-export type LocationPermission = 'granted' | 'approximate' | 'denied' | 'blocked';
+/**
+ * `denied` can be requested again; `blocked` changes only in the system settings.
+ * `disabled`: iOS hides the permission while location is switched off for the whole phone.
+ */
+export type LocationPermission = 'granted' | 'approximate' | 'denied' | 'blocked' | 'disabled';
 
 /** `disabled`: location is switched off for the whole phone. */
 export type LocationFailureReason = 'disabled' | 'permission' | 'unavailable';

@@ -72,7 +72,7 @@ export function recenterOnUser(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const fix = selectLastFix(getState()) ?? (await dispatch(requestPreciseFix()));
     if (!fix) {
-      dispatch(toastShown({ kind: 'error', message: 'Your location is not available.' }));
+      dispatch(toastShown({ kind: 'error', message: 'Couldn’t find your location.' }));
       return;
     }
     const zoom = selectCamera(getState())?.zoom ?? BROWSE_ZOOM;
@@ -85,7 +85,7 @@ export function sharePlace(place: Place): AppThunk<Promise<void>> {
     try {
       await share.shareText(formatShareText(place.name, place));
     } catch {
-      dispatch(toastShown({ kind: 'error', message: 'Could not share this place. Try again.' }));
+      dispatch(toastShown({ kind: 'error', message: 'Couldn’t share this place. Try again.' }));
     }
   };
 }

@@ -5,6 +5,7 @@ import { geoQueries } from './geoQueries';
 import { startGuidanceListeners } from './guidance';
 import { startPersistenceListeners } from './persistence';
 import { rootReducer } from './rootReducer';
+import { startTripListeners } from './tripListeners';
 import type { AppDispatch, RootState } from './types';
 
 export function createStore(services: AppServices) {
@@ -14,6 +15,7 @@ export function createStore(services: AppServices) {
   startBrowseListeners(listeners.startListening);
   startGuidanceListeners(listeners.startListening);
   startPersistenceListeners(listeners.startListening);
+  startTripListeners(listeners.startListening);
 
   return configureStore({
     reducer: rootReducer,

@@ -1,5 +1,4 @@
 import type { Place } from '@northstep/core';
-import { selectLastFix } from './guidance/locationSlice';
 import { requestPreciseFix } from './guidance/locationThunks';
 import { selectSettings } from './settingsSlice';
 import { locatingFinished, locatingStarted, tripStarted } from './tripSlice';
@@ -7,9 +6,9 @@ import type { AppThunk } from './types';
 
 /** Measures the position that stands for "Current location" in the trip. */
 export function locateUser(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async dispatch => {
     dispatch(locatingStarted());
-    const fix = (await dispatch(requestPreciseFix())) ?? selectLastFix(getState());
+    const fix = await dispatch(requestPreciseFix());
     dispatch(locatingFinished(fix && { lat: fix.lat, lon: fix.lon }));
   };
 }

@@ -13,7 +13,7 @@ const MIN_FIT_SIZE_PT = 40;
 
 /** Points to keep in view, and the closest zoom to do it at. */
 export interface Framing {
-  points: readonly LatLon[];
+  points: LatLon[];
   maxZoom: number;
 }
 

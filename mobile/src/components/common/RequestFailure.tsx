@@ -10,8 +10,8 @@ import { EmptyState, type EmptyStateProps } from './EmptyState';
 
 const REFUSAL = {
   icon: ServerCrash,
-  title: 'That did not work',
-  message: 'The server could not answer this request.',
+  title: 'That didn’t work',
+  message: 'The server couldn’t answer this request.',
 };
 
 const FAILURE_CONTENTS: Record<GeoFailureReason, EmptyStateProps> = {
