@@ -27,7 +27,7 @@ WITH categorized_features AS (
     END AS category
   FROM osm_features
   WHERE tags ?| ARRAY['name', 'amenity', 'shop']
-    AND NOT (osm_type = 'way' AND tags ? 'highway' AND NOT tags ?| ARRAY['amenity', 'tourism'])
+    AND (osm_type = 'node' OR NOT tags ? 'highway' OR tags ?| ARRAY['amenity', 'tourism', 'public_transport'])
 )
 SELECT
   osm_id, tags, geom, category,
@@ -54,10 +54,9 @@ SELECT
       coalesce(tags ->> 'addr:street', tags ->> 'addr:place') || coalesce(' ' || (tags ->> 'addr:housenumber'), ''),
       CASE WHEN street.distance_m < 300 AND street.name <> named_features.name AND NOT is_locality THEN street.name END
     ),
-    nullif(
-      coalesce(tags ->> 'addr:city', CASE WHEN street.distance_m < 2000 THEN nullif(street.city, '') END),
-      named_features.name
-    )
+    CASE WHEN NOT is_locality OR street.city <> named_features.name THEN
+      coalesce(tags ->> 'addr:city', CASE WHEN street.distance_m < 2000 THEN nullif(street.city, '') END)
+    END
   ) AS address,
   CASE
     WHEN category = 'city' THEN 1
@@ -106,7 +105,8 @@ merged_features AS (
       ARRAY[category, CASE WHEN tags ->> 'atm' = 'yes' THEN 'atm' END] || string_to_array(tags ->> 'cuisine', ';'),
       NULL
     )) OVER duplicates AS tag_values,
-    array_remove(ARRAY[tags ->> 'addr:postcode', tags ->> 'branch'], NULL) AS qualifiers
+    array_remove(ARRAY[tags ->> 'addr:postcode'], NULL) AS postcodes,
+    coalesce(tags ->> 'branch', '') AS branch
   FROM clustered_features
   WINDOW duplicates AS (PARTITION BY lower(name), duplicate_radius_deg, cluster_index)
   -- A shop represents the building of the same name, and a station its platforms.
@@ -120,10 +120,10 @@ SELECT
 FROM (
   SELECT
     osm_id AS id, NULL::int AS street_key, name, address, category, location, prominence,
-    other_names, tag_values, qualifiers
+    other_names, tag_values, postcodes, branch
   FROM merged_features
   UNION ALL
-  SELECT id, street_key, name, city, 'street', point::geography, 0.3, other_names, '{}', postcodes
+  SELECT id, street_key, name, city, 'street', point::geography, 0.3, other_names, '{}', postcodes, ''
   FROM streets
 ) AS documents;
 

@@ -22,14 +22,16 @@ ANALYZE address_points;
 CREATE TEMPORARY TABLE street_parts AS
 WITH parts AS (
   SELECT
-    tags ->> 'name' AS name, osm_id, geom, true AS is_way, pg_temp.list_other_names(tags) AS other_names,
+    tags ->> 'name' AS name, osm_id, geom, true AS is_way,
+    tags ->> 'highway' !~ 'way$|^(track|path|steps)$' AND tags ->> 'access' IS DISTINCT FROM 'no' AS is_road,
+    pg_temp.list_other_names(tags) AS other_names,
     NULL::int AS cell_x, NULL::int AS cell_y, NULL AS city, NULL::text[] AS postcodes
   FROM osm_features
-  WHERE tags ? 'name' AND osm_type <> 'node'
+  WHERE tags ? 'name' AND osm_type <> 'node' AND NOT tags ? 'public_transport'
     AND tags ->> 'highway' ~ '^((motorway|trunk|primary|secondary|tertiary)(_link)?|unclassified|residential|living_street|pedestrian|service|road|busway|track|footway|cycleway|bridleway|path|steps)$'
   UNION ALL
   SELECT
-    street_name, min(osm_id), ST_Centroid(ST_Collect(point)), false, NULL,
+    street_name, min(osm_id), ST_Centroid(ST_Collect(point)), false, false, NULL,
     cell_x, cell_y, max(nullif(city, '')), array_remove(array_agg(DISTINCT postcode), NULL)
   FROM address_points
   GROUP BY street_name, cell_x, cell_y
@@ -113,11 +115,11 @@ UPDATE addresses SET city = streets.city
 FROM streets
 WHERE addresses.city = '' AND streets.street_key = addresses.street_key;
 
--- Reverse geocoding names a point after one of these where no address is near.
+-- The ways that can stand in for an address. Footpaths and platforms cannot.
 CREATE TABLE street_ways AS
 SELECT streets.name, streets.city, geom::geography AS location
 FROM street_parts JOIN streets USING (street_key)
-WHERE is_way;
+WHERE is_road;
 
 CREATE INDEX ON street_ways USING gist (location);
 ANALYZE street_ways;

@@ -6,7 +6,7 @@ const BATCH_SIZE = 2_000;
 
 const SELECT_BATCH = `
   SELECT
-    document_index AS "documentIndex", name, address, prominence, qualifiers,
+    document_index AS "documentIndex", name, address, prominence, postcodes, branch,
     other_names AS "otherNames", tag_values AS "tagValues", street_key IS NOT NULL AS "isStreet",
     ST_Y(location::geometry) AS lat, ST_X(location::geometry) AS lon
   FROM place_documents

@@ -6,6 +6,7 @@ const SESSION_SETTINGS = `
   SET search_path = ${STAGING_SCHEMA}, public;
   SET statement_timeout = 0;
   SET jit = off;
+  SET default_statistics_target = 10;
   SET work_mem = '64MB';
   SET maintenance_work_mem = '128MB';
   -- Ends a killed import's statement, and so releases its lock, instead of running it to the end.

@@ -20,8 +20,9 @@ export interface PlaceDocument extends LatLon {
   name: string;
   otherNames: string[];
   address: string;
-  /** Postcodes and branch names. */
-  qualifiers: string[];
+  postcodes: string[];
+  /** The name of a chain's branch, or ''. */
+  branch: string;
   /** The category and the cuisines. */
   tagValues: string[];
   prominence: number;
@@ -32,9 +33,9 @@ export interface PlaceDocument extends LatLon {
 export interface SearchText {
   /** The displayed name comes first. */
   names: string[];
-  /** Words and phrases for the place's category. */
+  /** Words and phrases for the place's category, or a street's postcodes. */
   keywords: string[];
-  /** The address and the qualifiers. They narrow a query but do not match one alone. */
+  /** The address, postcodes and branch. They narrow a query but do not match one alone. */
   context: string;
 }
 
@@ -76,20 +77,25 @@ function deduplicate(values: string[]): string[] {
 
 /** Returns the text that ranks `document` and the terms under which the index finds it. */
 export function buildIndexEntry(document: PlaceDocument): SearchText & { terms: string[] } {
-  const { name, otherNames, address, qualifiers, tagValues, prominence, isStreet } = document;
+  const { name, otherNames, address, postcodes, branch, tagValues, prominence, isStreet } =
+    document;
   const names = deduplicate([name, spellWithDigraphs(name), ...otherNames].map(normalizeText));
   const keywords = deduplicate(
-    tagValues.flatMap(value => [value, ...(CATEGORY_SYNONYMS.get(value) ?? [])]).map(normalizeText),
+    isStreet
+      ? postcodes.map(postcode => splitWords(postcode).join(''))
+      : tagValues
+          .flatMap(value => [value, ...(CATEGORY_SYNONYMS.get(value) ?? [])])
+          .map(normalizeText),
   );
-  const categoryWords = keywords.flatMap(splitWords);
-  const contextWords = deduplicate([address, ...qualifiers].flatMap(splitWords));
+  const keywordWords = keywords.flatMap(keyword => keyword.split(' '));
+  const contextWords = deduplicate([address, branch, ...postcodes].flatMap(splitWords));
   const terms = deduplicate([
     ...names.flatMap(listNameTerms),
-    ...categoryWords.flatMap(listKeywordTerms),
-    ...[...contextWords, ...categoryWords].flatMap(listPrefixes).map(toContextTerm),
+    ...keywordWords.flatMap(listKeywordTerms),
+    ...[...contextWords, ...keywordWords].flatMap(listPrefixes).map(toContextTerm),
     ...listCellTerms(document),
     ...(prominence >= MIN_LANDMARK_PROMINENCE ? [LANDMARK_TERM] : []),
     ...(isStreet ? [STREET_TERM] : []),
-  ]);
+  ]).filter(term => term !== '');
   return { names, keywords, context: contextWords.join(' '), terms };
 }

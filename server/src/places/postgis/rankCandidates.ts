@@ -1,6 +1,6 @@
 import type { Candidate } from './findCandidates';
 import type { Token } from './parseQuery';
-import { scoreText } from './scoreText';
+import { CATEGORY_SCORE, scoreText } from './scoreText';
 
 export const PROMINENCE_WEIGHT = 0.4;
 /** With DISTANCE_SCALE_M, 300 m cost 0.07, 3 km cost 0.24 and 100 km cost 0.58. */
@@ -25,18 +25,19 @@ export function scoreCandidates(tokens: Token[], candidates: Candidate[]): Score
 }
 
 /**
- * Reorders the branches of each chain by distance, within the positions that they hold. One branch
- * with a Wikipedia article must not precede a nearer one.
+ * Reorders the branches of each chain, and the places of a category that the query names, by
+ * distance within the positions that they hold. One with a Wikipedia article must not precede a
+ * nearer one.
  */
-function sortBranchesByDistance(candidates: ScoredCandidate[]): ScoredCandidate[] {
-  const getChainKey = ({ names, category, textScore }: ScoredCandidate) =>
-    `${names[0]}/${category}/${textScore}`;
-  const branchesByChain = new Map<string, ScoredCandidate[]>();
-  for (const branch of candidates.toSorted((left, right) => left.distanceM - right.distanceM)) {
-    const chainKey = getChainKey(branch);
-    branchesByChain.set(chainKey, [...(branchesByChain.get(chainKey) ?? []), branch]);
+function sortEquivalentsByDistance(candidates: ScoredCandidate[]): ScoredCandidate[] {
+  const getGroupKey = ({ names, category, textScore }: ScoredCandidate) =>
+    textScore === CATEGORY_SCORE ? 'category' : `${names[0]}/${category}/${textScore}`;
+  const groups = new Map<string, ScoredCandidate[]>();
+  for (const candidate of candidates.toSorted((left, right) => left.distanceM - right.distanceM)) {
+    const groupKey = getGroupKey(candidate);
+    groups.set(groupKey, [...(groups.get(groupKey) ?? []), candidate]);
   }
-  return candidates.map(candidate => branchesByChain.get(getChainKey(candidate))!.shift()!);
+  return candidates.map(candidate => groups.get(getGroupKey(candidate))!.shift()!);
 }
 
 /** Returns each place once, best first. */
@@ -44,5 +45,5 @@ export function rankCandidates(candidates: ScoredCandidate[]): Candidate[] {
   const uniqueCandidates = candidates
     .toSorted((left, right) => right.score - left.score || (left.id < right.id ? -1 : 1))
     .filter(({ id }, index, all) => all.findIndex(other => other.id === id) === index);
-  return sortBranchesByDistance(uniqueCandidates);
+  return sortEquivalentsByDistance(uniqueCandidates);
 }

@@ -13,9 +13,11 @@ const QUALITIES = {
 /** Multiplies the share of the name's characters that the query matched. */
 const COVERAGE_WEIGHT = 0.3;
 const NAME_START_BONUS = 0.15;
+/** A result row shows only the main name, so a partial match of another name looks unrelated. */
 const OTHER_NAME_PENALTY = 0.05;
+const OTHER_NAME_PARTIAL_MATCH_PENALTY = 0.3;
 /** Every place of a category that the query names gets this score, so distance orders them. */
-const CATEGORY_SCORE = 1.35;
+export const CATEGORY_SCORE = 1.35;
 
 interface Match {
   quality: number;
@@ -72,7 +74,17 @@ function countMatchedCharacters(matches: Match[]): number {
   return offsets.size;
 }
 
-function scoreName(tokens: Token[], name: string, fieldMatches: Match[]): number {
+function matchesNameStartInOrder(matches: Match[]): boolean {
+  const starts = matches.filter(match => match.end > 0).map(match => match.start);
+  return starts[0] === 0 && starts.every((start, index) => start >= (starts[index - 1] ?? 0));
+}
+
+function scoreName(
+  tokens: Token[],
+  name: string,
+  isMainName: boolean,
+  fieldMatches: Match[],
+): number {
   const nameWords = name.split(' ');
   const matches = tokens.map((token, index) =>
     selectBestMatch([...listNameMatches(token, nameWords), fieldMatches[index]!]),
@@ -81,10 +93,12 @@ function scoreName(tokens: Token[], name: string, fieldMatches: Match[]): number
     return 0;
   }
   const coverage = countMatchedCharacters(matches) / Math.max(1, nameWords.join('').length);
-  const matchesStart = matches.some(({ start, end }) => start === 0 && end > 0);
-  return (
-    computeMeanQuality(matches) + COVERAGE_WEIGHT * coverage + (matchesStart ? NAME_START_BONUS : 0)
-  );
+  const penalty = isMainName
+    ? 0
+    : OTHER_NAME_PENALTY + OTHER_NAME_PARTIAL_MATCH_PENALTY * (1 - coverage);
+  const bonus =
+    COVERAGE_WEIGHT * coverage + (matchesNameStartInOrder(matches) ? NAME_START_BONUS : 0);
+  return computeMeanQuality(matches) + bonus - penalty;
 }
 
 /** Rates how well `place` matches: 1.45 for its full name, and 0 if any token is missing. */
@@ -98,8 +112,8 @@ export function scoreText(tokens: Token[], place: SearchText): number {
       matchField(token, 'context', place.context),
     ]),
   );
-  const scores = place.names.map(
-    (name, index) => scoreName(tokens, name, fieldMatches) - (index > 0 ? OTHER_NAME_PENALTY : 0),
+  const scores = place.names.map((name, index) =>
+    scoreName(tokens, name, index === 0, fieldMatches),
   );
   return Math.max(0, ...scores);
 }
