@@ -1,18 +1,66 @@
 import { createHash } from 'node:crypto';
-import { encodePolyline, type RouteOption, type RouteRequest } from '@northstep/core';
+import {
+  encodePolyline,
+  type LatLon,
+  type RouteOption,
+  type RouteRequest,
+  type Step,
+} from '@northstep/core';
 import type { Pool } from 'pg';
 import type { PlaceSource } from '../places/PlaceSource';
+import { connectOrigin, findDirectRoute } from './connectOrigin';
 import { findEntrance } from './findEntrance';
 import type { RoutePlanner } from './RoutePlanner';
+import { findViaStreet, selectDistinctRoutes } from './selectAlternatives';
+import { analyzeRoute } from './steps/analyzeRoute';
 import { measureSteps } from './steps/measureSteps';
 import { planArrival } from './steps/planArrival';
+import { planPathSteps } from './steps/planPathSteps';
+import { fetchSurroundings } from './surroundings/fetchSurroundings';
 import { createValhallaClient } from './valhalla/createValhallaClient';
+import type { EngineRoute } from './valhalla/EngineRoute';
+
+const ROUTE_ID_LENGTH = 16;
+const DEPARTURE_VERBS = { walk: 'Walk', bike: 'Cycle' };
 
 interface RoutePlannerOptions {
   pool: Pool;
   placeSource: PlaceSource;
   /** The `outputDirectory` of `buildRoutingTiles`. */
   tileDirectory: string;
+}
+
+type Directions = Pick<
+  RouteOption,
+  'durationSec' | 'distanceM' | 'polyline' | 'steps' | 'hasStairs'
+>;
+
+function summarizeDirections(route: EngineRoute, steps: Step[]): Directions {
+  return {
+    durationSec: steps.reduce((sum, step) => sum + step.durationSec, 0),
+    distanceM: steps.reduce((sum, step) => sum + step.distanceM, 0),
+    polyline: encodePolyline(route.path.points),
+    steps,
+    hasStairs: steps.some(({ maneuver }) => maneuver === 'stairs' || maneuver === 'escalator'),
+  };
+}
+
+function describeWithEngineSteps(route: EngineRoute, destination: LatLon): Directions {
+  const plannedSteps = [...route.steps, planArrival(route.path, destination)];
+  return summarizeDirections(route, measureSteps(route, plannedSteps));
+}
+
+/** The engine's first route is the one that best meets the request's preferences. */
+function applyPreferences(all: Directions[], { mode, avoidStairs, preferLit }: RouteRequest) {
+  if (mode !== 'walk') {
+    return all;
+  }
+  const stepFree = all.filter(directions => !directions.hasStairs);
+  const candidates = avoidStairs && stepFree.length > 0 ? stepFree : all;
+  // A faster alternative would be listed first, although the engine found it darker.
+  return candidates.filter(
+    ({ durationSec }) => !preferLit || durationSec >= candidates[0]!.durationSec,
+  );
 }
 
 export async function createRoutePlanner({
@@ -22,30 +70,53 @@ export async function createRoutePlanner({
 }: RoutePlannerOptions): Promise<RoutePlanner> {
   const valhalla = await createValhallaClient(tileDirectory);
 
+  async function findDirections(request: RouteRequest): Promise<Directions[]> {
+    const { mode, from, to } = request;
+    const entrance = await findEntrance(pool, from, to);
+    const engineRoutes = await valhalla.findRoutes({ ...request, to: entrance ?? to });
+    if (!engineRoutes[0]) {
+      return [];
+    }
+    const directRoute = findDirectRoute(engineRoutes[0], from, to);
+    if (directRoute) {
+      return [describeWithEngineSteps(directRoute, to)];
+    }
+    const routes = selectDistinctRoutes(engineRoutes).map(route => connectOrigin(route, from));
+    if (mode === 'car') {
+      return routes.map(route => describeWithEngineSteps(route, to));
+    }
+    const paths = routes.map(route => route.path);
+    const surroundings = await fetchSurroundings(pool, paths);
+    return routes.map(route => {
+      const analysis = analyzeRoute(route, surroundings);
+      const plannedSteps = planPathSteps(analysis, surroundings, to, DEPARTURE_VERBS[mode]);
+      return summarizeDirections(route, measureSteps(route, plannedSteps));
+    });
+  }
+
   async function planRoutes(request: RouteRequest): Promise<RouteOption[]> {
-    const to = (await findEntrance(pool, request.from, request.to)) ?? request.to;
-    const [routes, origin, destination] = await Promise.all([
-      valhalla.findRoutes({ ...request, to }),
+    const { mode } = request;
+    const [allDirections, origin, destination] = await Promise.all([
+      findDirections(request),
       placeSource.reverseGeocode(request.from),
       placeSource.reverseGeocode(request.to),
     ]);
-    return routes
-      .map(route => {
-        const polyline = encodePolyline(route.path.points);
-        const steps = measureSteps(route, [...route.steps, planArrival(route.path, request.to)]);
-        return {
-          id: createHash('sha256').update(`${request.mode}:${polyline}`).digest('hex').slice(0, 16),
-          mode: request.mode,
-          durationSec: steps.reduce((sum, step) => sum + step.durationSec, 0),
-          distanceM: steps.reduce((sum, step) => sum + step.distanceM, 0),
-          polyline,
-          steps,
-          origin,
-          destination,
-          viaStreet: steps.toSorted((a, b) => b.distanceM - a.distanceM)[0]!.streetName,
-          hasStairs: steps.some(step => step.instruction.includes('stairs')),
-        };
-      })
+    const options = applyPreferences(allDirections, request);
+    return options
+      .map(directions => ({
+        id: createHash('sha256')
+          .update(`${mode}:${directions.polyline}`)
+          .digest('hex')
+          .slice(0, ROUTE_ID_LENGTH),
+        mode,
+        ...directions,
+        origin,
+        destination,
+        viaStreet: findViaStreet(
+          directions.steps,
+          options.filter(other => other !== directions).map(other => other.steps),
+        ),
+      }))
       .sort((left, right) => left.durationSec - right.durationSec);
   }
 

@@ -22,4 +22,6 @@ export interface EngineRoute {
   /** Excludes the arrival. */
   steps: EngineStep[];
   junctions: Junction[];
+  /** Whether the first segment and step lead from an origin off the network to the network. */
+  hasConnector: boolean;
 }

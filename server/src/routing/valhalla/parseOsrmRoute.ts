@@ -85,5 +85,6 @@ export function parseOsrmRoute({ geometry, legs: [leg] }: OsrmRoute): EngineRout
     path: buildPath(decodePolyline(geometry)),
     steps: steps.map(parseStep),
     junctions: steps.flatMap(step => step.intersections).flatMap(parseJunction),
+    hasConnector: false,
   };
 }

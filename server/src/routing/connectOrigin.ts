@@ -1,0 +1,66 @@
+import {
+  buildPath,
+  computeBearingDeg,
+  computeDistanceM,
+  decodePolyline,
+  encodePolyline,
+  getCompassDirection,
+  type LatLon,
+} from '@northstep/core';
+import type { EngineRoute, EngineStep } from './valhalla/EngineRoute';
+
+/** Well under the 40 m at which the app reroutes, and above the usual error of a fix. */
+export const MIN_CONNECTOR_LENGTH_M = 25;
+/** Points this close together are the same place, even on a one-way street. */
+export const MAX_SAME_PLACE_DISTANCE_M = 10;
+const WALKING_SPEED_M_PER_SEC = 1.4;
+
+/** Step coordinates must equal the vertices that a client decodes. */
+const roundToPolylinePrecision = (point: LatLon) => decodePolyline(encodePolyline([point]))[0]!;
+
+function createConnectorStep(from: LatLon, to: LatLon, targetName: string): EngineStep {
+  return {
+    vertexIndex: 0,
+    maneuver: 'depart',
+    instruction: `Head ${getCompassDirection(computeBearingDeg(from, to))} to ${targetName}`,
+    streetName: null,
+    durationSec: computeDistanceM(from, to) / WALKING_SPEED_M_PER_SEC,
+  };
+}
+
+/** Starts the route at `origin` when that is off the network, so that the app does not reroute. */
+export function connectOrigin(route: EngineRoute, origin: LatLon): EngineRoute {
+  const start = route.path.points[0]!;
+  if (computeDistanceM(origin, start) < MIN_CONNECTOR_LENGTH_M) {
+    return route;
+  }
+  const shiftVertex = <Item extends { vertexIndex: number }>(item: Item) => ({
+    ...item,
+    vertexIndex: item.vertexIndex + 1,
+  });
+  const connector = createConnectorStep(origin, start, route.steps[0]?.streetName ?? 'the road');
+  return {
+    path: buildPath([roundToPolylinePrecision(origin), ...route.path.points]),
+    steps: [connector, ...route.steps.map(shiftVertex)],
+    junctions: route.junctions.map(shiftVertex),
+    hasConnector: true,
+  };
+}
+
+/**
+ * Returns a route that uses no way when `to` is where `from` is, or nearer to it than the network.
+ * Otherwise returns null.
+ */
+export function findDirectRoute(route: EngineRoute, from: LatLon, to: LatLon): EngineRoute | null {
+  const distanceM = computeDistanceM(from, to);
+  const isSamePlace = distanceM <= MAX_SAME_PLACE_DISTANCE_M;
+  if (!isSamePlace && distanceM > computeDistanceM(from, route.path.points[0]!)) {
+    return null;
+  }
+  return {
+    path: buildPath([from, isSamePlace ? from : to].map(roundToPolylinePrecision)),
+    steps: isSamePlace ? [] : [createConnectorStep(from, to, 'your destination')],
+    junctions: [],
+    hasConnector: !isSamePlace,
+  };
+}

@@ -1,0 +1,50 @@
+import { interpolatePoint, projectOntoPath, type Path, type Step } from '@northstep/core';
+import type { EngineRoute } from './valhalla/EngineRoute';
+
+/** The two sidewalks of a wide street are this far apart. */
+export const SAME_STREET_DISTANCE_M = 30;
+export const MAX_SHARED_RATIO = 0.7;
+const SAMPLE_COUNT = 30;
+
+function computeSharedRatio(path: Path, otherPath: Path): number {
+  const samples = Array.from({ length: SAMPLE_COUNT }, (_, index) =>
+    interpolatePoint(path, ((index + 0.5) * path.lengthM) / SAMPLE_COUNT),
+  );
+  const sharedSamples = samples.filter(
+    point => projectOntoPath(otherPath, point).distanceM <= SAME_STREET_DISTANCE_M,
+  );
+  return sharedSamples.length / SAMPLE_COUNT;
+}
+
+/** Drops each route that mostly follows the streets of an earlier one. */
+export function selectDistinctRoutes(routes: readonly EngineRoute[]): EngineRoute[] {
+  const selected: EngineRoute[] = [];
+  for (const route of routes) {
+    if (selected.every(other => computeSharedRatio(route.path, other.path) <= MAX_SHARED_RATIO)) {
+      selected.push(route);
+    }
+  }
+  return selected;
+}
+
+function sumDistanceM(steps: readonly Step[], streetName: string): number {
+  return steps.reduce(
+    (sum, step) => sum + (step.streetName === streetName ? step.distanceM : 0),
+    0,
+  );
+}
+
+/** Returns the street that best tells `steps` from the other routes: it uses it most beyond them. */
+export function findViaStreet(
+  steps: readonly Step[],
+  otherRoutesSteps: readonly (readonly Step[])[],
+): string | null {
+  const computeLeadM = (name: string) =>
+    sumDistanceM(steps, name) -
+    Math.max(0, ...otherRoutesSteps.map(otherSteps => sumDistanceM(otherSteps, name)));
+  const names = new Set(steps.flatMap(step => step.streetName ?? []));
+  const [best] = [...names]
+    .map(name => ({ name, leadM: computeLeadM(name) }))
+    .sort((left, right) => right.leadM - left.leadM);
+  return best?.name ?? null;
+}

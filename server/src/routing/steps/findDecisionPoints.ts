@@ -1,0 +1,115 @@
+import type { RouteAnalysis } from './analyzeRoute';
+import type { Corner } from './findCorners';
+import type { Facility } from './findFacilities';
+import { findForkSide } from './findForkSide';
+import { computeGapM, getLengthM, type Interval } from './intervals';
+import { findNameChangesM } from './labels';
+
+/** Corners closer together than this are one instruction. */
+export const MIN_STEP_LENGTH_M = 15;
+/** The same for two corners with a street crossing between them. */
+const MAX_MERGED_CROSSING_LENGTH_M = 19;
+/** One instruction cannot describe a longer chain of corners. */
+const MAX_CORNER_GROUP_LENGTH_M = 24;
+/** A fork or a name change this near to another decision point is part of it. */
+const MIN_MINOR_POINT_GAP_M = 20;
+
+/** A stretch of the route at which the traveller may need an instruction. */
+export interface DecisionPoint extends Interval {
+  corners: Corner[];
+  facility: Facility | null;
+  /** The end of a connector or of a long facility gets an instruction even without a turn. */
+  isRequired: boolean;
+}
+
+const createPoint = (offsetM: number): DecisionPoint => ({
+  startM: offsetM,
+  endM: offsetM,
+  corners: [],
+  facility: null,
+  isRequired: false,
+});
+
+function groupCorners(corners: Corner[], crossings: RouteAnalysis['crossings']): DecisionPoint[] {
+  if (corners.length === 0) {
+    return [];
+  }
+  const interval = { startM: corners[0]!.offsetM, endM: corners.at(-1)!.offsetM };
+  const gaps = corners.slice(1).map((corner, index) => {
+    const gap = { startM: corners[index]!.offsetM, endM: corner.offsetM };
+    const hasCrossing = crossings.some(({ offsetM }) => computeGapM(gap, offsetM) === 0);
+    return getLengthM(gap) / (hasCrossing ? MAX_MERGED_CROSSING_LENGTH_M : MIN_STEP_LENGTH_M);
+  });
+  const widestGap = Math.max(0, ...gaps);
+  if (widestGap < 1 && getLengthM(interval) <= MAX_CORNER_GROUP_LENGTH_M) {
+    return [{ ...createPoint(0), ...interval, corners }];
+  }
+  const splitIndex = gaps.indexOf(widestGap) + 1;
+  return [corners.slice(0, splitIndex), corners.slice(splitIndex)].flatMap(part =>
+    groupCorners(part, crossings),
+  );
+}
+
+const hasSeparateExit = (facility: Facility) =>
+  facility.kind !== 'roundabout' && getLengthM(facility) >= MIN_STEP_LENGTH_M;
+
+/** A facility's instruction covers the turn into it and, when it is short, the turn after it. */
+function createFacilityPoint(facility: Facility, corners: readonly Corner[]): DecisionPoint {
+  const ownCorners = corners.filter(
+    ({ offsetM }) =>
+      offsetM > facility.startM - MIN_STEP_LENGTH_M &&
+      offsetM < Math.max(facility.startM + MIN_STEP_LENGTH_M, facility.endM),
+  );
+  const offsetsM = [facility.startM, facility.endM, ...ownCorners.map(corner => corner.offsetM)];
+  return {
+    startM: Math.min(...offsetsM),
+    endM: Math.max(...offsetsM),
+    corners: ownCorners,
+    facility,
+    isRequired: true,
+  };
+}
+
+/** Returns the places where a step may start, in the order of travel. */
+export function findDecisionPoints(analysis: RouteAnalysis): DecisionPoint[] {
+  const { path, segments, crossings, facilities, junctions, connectorLengthM } = analysis;
+  const points: DecisionPoint[] = [];
+  const findPointNear = (offsetM: number, maxGapM: number) =>
+    points.find(point => computeGapM(point, offsetM) < maxGapM);
+
+  let corners = analysis.corners;
+  for (const [index, facility] of facilities.entries()) {
+    const limits = {
+      startM: facilities[index - 1]?.endM ?? 0,
+      endM: facilities[index + 1]?.startM ?? path.lengthM,
+    };
+    const point = createFacilityPoint(
+      facility,
+      corners.filter(({ offsetM }) => computeGapM(limits, offsetM) === 0),
+    );
+    corners = corners.filter(corner => !point.corners.includes(corner));
+    points.push(point);
+  }
+  points.push(...groupCorners(corners, crossings));
+
+  const exitsM = facilities.filter(hasSeparateExit).map(facility => facility.endM);
+  for (const offsetM of connectorLengthM > 0 ? [connectorLengthM, ...exitsM] : exitsM) {
+    const point = points.find(
+      ({ startM, endM, facility }) =>
+        facility?.endM !== offsetM && computeGapM({ startM, endM }, offsetM) < MIN_STEP_LENGTH_M,
+    );
+    if (point) {
+      point.isRequired = true;
+    } else if (offsetM < path.lengthM) {
+      points.push({ ...createPoint(offsetM), isRequired: true });
+    }
+  }
+
+  const forksM = junctions.filter(findForkSide).map(junction => junction.offsetM);
+  for (const offsetM of [...findNameChangesM(segments), ...forksM]) {
+    if (offsetM > connectorLengthM && !findPointNear(offsetM, MIN_MINOR_POINT_GAP_M)) {
+      points.push(createPoint(offsetM));
+    }
+  }
+  return points.sort((left, right) => left.startM - right.startM);
+}

@@ -1,0 +1,58 @@
+import type { Surroundings } from '../surroundings/createSurroundings';
+import type { Incline } from '../surroundings/MapFeature';
+import type { EngineRoute } from '../valhalla/EngineRoute';
+import { SAME_POINT_TOLERANCE_M, type Segment } from './describeSegments';
+import { mergeIntervals, type Interval } from './intervals';
+
+/** Flights of stairs with a shorter landing between them are one staircase. */
+const MAX_LANDING_LENGTH_M = 15;
+
+/** A part of the route that gets its own step whether or not the route turns there. */
+export interface Facility extends Interval {
+  kind: 'stairs' | 'escalator' | 'elevator' | 'ferry' | 'roundabout';
+  incline: Incline | null;
+}
+
+function listWayFacilities(segments: readonly Segment[]): Facility[] {
+  return segments.flatMap(({ structure: kind, incline, startM, endM }) =>
+    kind === 'stairs' || kind === 'escalator' || kind === 'elevator'
+      ? [{ kind, incline, startM, endM }]
+      : [],
+  );
+}
+
+function listElevatorNodes({ path }: EngineRoute, surroundings: Surroundings): Facility[] {
+  return path.points.slice(1, -1).flatMap((point, index) => {
+    const offsetM = path.offsetsM[index + 1]!;
+    return surroundings.findNearby(point, SAME_POINT_TOLERANCE_M, ['elevator']).length > 0
+      ? [{ kind: 'elevator', incline: null, startM: offsetM, endM: offsetM }]
+      : [];
+  });
+}
+
+function listEngineFacilities({ path, steps }: EngineRoute): Facility[] {
+  return steps.flatMap(({ maneuver: kind, vertexIndex }, index) => {
+    const startM = path.offsetsM[vertexIndex]!;
+    const endM = path.offsetsM[steps[index + 1]?.vertexIndex ?? path.points.length - 1]!;
+    return kind === 'ferry' || kind === 'roundabout' ? [{ kind, incline: null, startM, endM }] : [];
+  });
+}
+
+export function findFacilities(
+  route: EngineRoute,
+  segments: readonly Segment[],
+  surroundings: Surroundings,
+): Facility[] {
+  const facilities = [
+    ...listWayFacilities(segments),
+    ...listElevatorNodes(route, surroundings),
+    ...listEngineFacilities(route),
+  ].sort((left, right) => left.startM - right.startM);
+  return mergeIntervals(
+    facilities,
+    (previous, next) =>
+      previous.kind === next.kind &&
+      next.startM - previous.endM < MAX_LANDING_LENGTH_M &&
+      (previous.incline === next.incline || !previous.incline || !next.incline),
+  );
+}

@@ -1,0 +1,30 @@
+export interface Interval {
+  startM: number;
+  endM: number;
+}
+
+export const getLengthM = ({ startM, endM }: Interval) => endM - startM;
+
+export const computeOverlapM = (left: Interval, right: Interval) =>
+  Math.max(0, Math.min(left.endM, right.endM) - Math.max(left.startM, right.startM));
+
+/** Returns 0 for an offset inside the interval. */
+export const computeGapM = ({ startM, endM }: Interval, offsetM: number) =>
+  Math.max(0, startM - offsetM, offsetM - endM);
+
+/** Extends each interval over the following ones for as long as `shouldMerge` holds. */
+export function mergeIntervals<Item extends Interval>(
+  items: readonly Item[],
+  shouldMerge: (previous: Item, next: Item) => boolean,
+): Item[] {
+  const merged: Item[] = [];
+  for (const item of items) {
+    const previous = merged.at(-1);
+    if (previous && shouldMerge(previous, item)) {
+      previous.endM = item.endM;
+    } else {
+      merged.push({ ...item });
+    }
+  }
+  return merged;
+}

@@ -1,0 +1,60 @@
+import type { Label, Segment } from './describeSegments';
+import type { Crossing } from './findCrossings';
+import { computeGapM, computeOverlapM, getLengthM, mergeIntervals } from './intervals';
+import type { Interval } from './intervals';
+
+/** A name that applies for less than this is a side street's or a crossing's. */
+const MIN_NAMED_RUN_M = 25;
+/** A shorter interruption of a name is a junction. */
+const MAX_JUNCTION_LENGTH_M = 45;
+const CROSSING_REACH_M = 10;
+
+type Run = Interval & { label: Label | null };
+
+const isSameName = (left: Run, right: Run) => left.label?.name === right.label?.name;
+
+const mergeAcrossJunctions = (runs: readonly Run[]) =>
+  mergeIntervals(
+    runs,
+    (previous, next) =>
+      isSameName(previous, next) && next.startM - previous.endM < MAX_JUNCTION_LENGTH_M,
+  );
+
+/** Returns the offsets at which one name ends and another, or a long unnamed part, begins. */
+export function findNameChangesM(segments: readonly Segment[]): number[] {
+  const namedRuns = mergeAcrossJunctions(segments.filter(segment => segment.label));
+  const runs = mergeAcrossJunctions(namedRuns.filter(run => getLengthM(run) >= MIN_NAMED_RUN_M));
+  const routeLengthM = segments.at(-1)!.endM;
+  return runs.flatMap((run, index) => {
+    const gapBeforeM = run.startM - (runs[index - 1]?.endM ?? 0);
+    const hasEnd = index < runs.length - 1 || routeLengthM - run.endM >= MAX_JUNCTION_LENGTH_M;
+    return [
+      ...(gapBeforeM >= MAX_JUNCTION_LENGTH_M ? [run.startM] : []),
+      ...(hasEnd ? [run.endM] : []),
+    ];
+  });
+}
+
+/** Returns the label that holds for at least half of `interval`, not counting street crossings. */
+export function findMainLabel(
+  segments: readonly Segment[],
+  crossings: readonly Crossing[],
+  interval: Interval,
+): Label | null {
+  const lengthsM = new Map<string | undefined, number>();
+  const counted = segments.filter(
+    segment =>
+      computeOverlapM(segment, interval) > 0 &&
+      (segment.label ||
+        !crossings.some(({ offsetM }) => computeGapM(segment, offsetM) < CROSSING_REACH_M / 2)),
+  );
+  let totalM = 0;
+  for (const segment of counted) {
+    const lengthM = computeOverlapM(segment, interval);
+    lengthsM.set(segment.label?.name, (lengthsM.get(segment.label?.name) ?? 0) + lengthM);
+    totalM += lengthM;
+  }
+  const main = counted.filter(({ label }) => label && lengthsM.get(label.name)! >= totalM / 2);
+  // The longest segment decides between "onto" and "along".
+  return main.sort((left, right) => getLengthM(right) - getLengthM(left))[0]?.label ?? null;
+}
