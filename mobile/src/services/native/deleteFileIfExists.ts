@@ -1,0 +1,7 @@
+import RNFS from 'react-native-fs';
+
+export async function deleteFileIfExists(path: string): Promise<void> {
+  if (await RNFS.exists(path)) {
+    await RNFS.unlink(path);
+  }
+}
