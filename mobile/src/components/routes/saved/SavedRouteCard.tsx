@@ -9,7 +9,7 @@ import type { SavedRoute } from '../../../store/savedRoutesSlice';
 import { selectUnwrittenRouteIds } from '../../../store/savedRoutesThunks';
 import { selectUnits } from '../../../store/settingsSlice';
 import type { Theme } from '../../../styles/theme';
-import { radii, spacing } from '../../../styles/tokens';
+import { LARGE_FONT_SCALE, radii, spacing } from '../../../styles/tokens';
 import { formatDate, formatDistance, joinDetails } from '../../../utils/format';
 import { TRAVEL_MODE_LABELS } from '../../../utils/labels';
 import { AppText } from '../../common/AppText';
@@ -20,8 +20,6 @@ import { RouteOutlineView } from '../details/RouteOutlineView';
 import { TRAVEL_MODE_ICONS } from '../travelModes';
 
 const THUMBNAIL_SIZE_PT = { width: 72, height: 72 };
-/** Above this text scale the name needs the thumbnail's width. */
-const MAX_FONT_SCALE_FOR_THUMBNAIL = 1.4;
 
 interface SavedRouteCardProps {
   savedRoute: SavedRoute;
@@ -49,7 +47,7 @@ export function SavedRouteCard({ savedRoute, onOpen, onOpenMenu }: SavedRouteCar
         onPress={onOpen}
         style={styles.summary}
       >
-        {fontScale <= MAX_FONT_SCALE_FOR_THUMBNAIL && (
+        {fontScale < LARGE_FONT_SCALE && (
           <View style={styles.thumbnail}>
             <RouteOutlineView outline={outline} />
           </View>
