@@ -1,21 +1,27 @@
-import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH, type Place } from '@northstep/core';
+import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH, type LatLon, type Place } from '@northstep/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
+import { selectCamera } from '../store/cameraSlice';
 import { geoQueries, useSearchPlacesQuery } from '../store/geoQueries';
-import { useAppDispatch } from '../store/hooks';
+import { selectLastFix } from '../store/guidance/locationSlice';
+import { useAppStore } from '../store/hooks';
+import type { RootState } from '../store/types';
 import { useDebouncedValue } from './useDebouncedValue';
-import { useReferencePoint } from './useReferencePoint';
 
 export const SEARCH_DEBOUNCE_MS = 400;
 
 const normalizeQuery = (text: string) => text.trim().slice(0, MAX_QUERY_LENGTH);
 
+function getSearchCenter(state: RootState): LatLon | null {
+  const center = selectLastFix(state) ?? selectCamera(state)?.center;
+  return center ? { lat: center.lat, lon: center.lon } : null;
+}
+
 /** The Search screen's text and the results for it. */
 export function usePlaceSearch(initialText: string) {
-  const dispatch = useAppDispatch();
-  const referencePoint = useReferencePoint();
+  const store = useAppStore();
   // Later fixes must not repeat the request or reorder the rows under the user's finger.
-  const [near] = useState(referencePoint && { lat: referencePoint.lat, lon: referencePoint.lon });
+  const [near] = useState(() => getSearchCenter(store.getState()));
   const [text, setText] = useState(initialText);
   const typedQuery = normalizeQuery(text);
   const [query, setQuery] = useDebouncedValue(typedQuery, SEARCH_DEBOUNCE_MS);
@@ -33,7 +39,7 @@ export function usePlaceSearch(initialText: string) {
       { query: nextQuery, near },
       { subscribe: false },
     );
-    return (await dispatch(request)).data ?? [];
+    return (await store.dispatch(request)).data ?? [];
   }
 
   // The previous rows stay while the next load, which keeps the list calm during typing.

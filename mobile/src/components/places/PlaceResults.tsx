@@ -1,8 +1,9 @@
 import type { LatLon, Place } from '@northstep/core';
 import type { SerializedError } from '@reduxjs/toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useReferencePoint } from '../../hooks/useReferencePoint';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import type { GeoFailure } from '../../store/geoQueries';
+import { selectLastFix } from '../../store/guidance/locationSlice';
 import { OsmCredit } from '../common/OsmCredit';
 import { RequestFailure } from '../common/RequestFailure';
 import { SkeletonList } from '../common/SkeletonList';
@@ -13,6 +14,7 @@ interface PlaceResultsProps {
   places: readonly Place[];
   isLoading: boolean;
   error: GeoFailure | SerializedError | undefined;
+  /** The request's point. Without a location, distances are measured from it. */
   near: LatLon | null;
   /** The search text. Category results have none, and use the compact layout of a sheet. */
   query?: string;
@@ -30,7 +32,7 @@ export function PlaceResults({
   onSelect,
   onRetry,
 }: PlaceResultsProps) {
-  const referencePoint = useReferencePoint();
+  const referencePoint = useFocusedSelector(selectLastFix) ?? near;
   const isCompact = query === undefined;
   if (isLoading) {
     return <SkeletonList label="Searching" rowCount={isCompact ? 3 : 5} />;
