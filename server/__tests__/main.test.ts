@@ -55,7 +55,9 @@ describe('the output of a process that served, refused and failed requests', () 
     const sendRequests = () =>
       Promise.all(
         [...Object.values(REQUEST_PATHS), ...invalidPaths].map(path =>
-          request(server.url).get(path).set('X-Forwarded-For', CLIENT_ADDRESS),
+          request(server.url)
+            .get(path)
+            .set({ 'X-Forwarded-For': CLIENT_ADDRESS, Forwarded: `for=${CLIENT_ADDRESS}` }),
         ),
       );
     await sendRequests();

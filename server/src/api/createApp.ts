@@ -25,8 +25,8 @@ function createRateLimiter(limit: number): RequestHandler {
     windowMs: RATE_LIMIT_WINDOW_MS,
     standardHeaders: 'draft-7',
     legacyHeaders: false,
-    // The library's check of request.ip prints the address to the console.
-    validate: { ip: false },
+    // The library's checks of the first request print to the console, and one quotes the address.
+    validate: false,
     // A load balancer's probes must not take a healthy replica out of service.
     skip: request => request.path === '/health',
     handler: (_request, _response, next) =>
