@@ -6,6 +6,8 @@ import { createObservable, type Observable } from './observable';
 /** `uri` is a blob URL. A PDF's blob is the HTML that the phone would print. */
 export interface NamedFile extends ExportFile {
   fileName: string;
+  /** For an image, the text of the view that was captured. */
+  viewText?: string;
 }
 
 export interface CameraMove {

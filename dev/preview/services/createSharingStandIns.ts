@@ -48,32 +48,36 @@ export function createSharingStandIns(
   device: Device,
   calls: CallLog,
 ): Pick<AppServices, 'exportFiles' | 'photoLibrary' | 'share'> {
-  const fileNamesByUri = new Map<string, string>();
+  const filesByUri = new Map<string, NamedFile>();
 
-  function createFile(blob: Blob, fileName: string, mimeType: string): ExportFile {
+  function createFile(blob: Blob, details: Omit<NamedFile, 'uri'>): ExportFile {
     const uri = URL.createObjectURL(blob);
-    fileNamesByUri.set(uri, fileName);
-    return { uri, mimeType };
+    filesByUri.set(uri, { ...details, uri });
+    return { uri, mimeType: details.mimeType };
   }
 
-  function addFileName({ uri, mimeType }: ExportFile): NamedFile {
-    return { uri, mimeType, fileName: fileNamesByUri.get(uri) ?? uri };
+  function getNamedFile({ uri }: ExportFile): NamedFile {
+    const file = filesByUri.get(uri);
+    if (!file) {
+      throw new Error(`No such export file: uri=${uri}`);
+    }
+    return file;
   }
 
   return {
     exportFiles: {
-      renderPdf: async (html, fileName) => ({
-        ...createFile(
-          new Blob([html], { type: 'text/html;charset=utf-8' }),
-          fileName,
-          'application/pdf',
-        ),
-        pageCount: await countA4Pages(html),
-      }),
-      captureView: async (view, sizePx, fileName) =>
-        createFile(await captureElement(view as HTMLElement, sizePx), fileName, 'image/png'),
+      async renderPdf(html, fileName) {
+        const blob = new Blob([html], { type: 'text/html;charset=utf-8' });
+        const file = createFile(blob, { fileName, mimeType: 'application/pdf' });
+        return { ...file, pageCount: await countA4Pages(html) };
+      },
+      async captureView(view, sizePx, fileName) {
+        const element = view as HTMLElement;
+        const blob = await captureElement(element, sizePx);
+        return createFile(blob, { fileName, mimeType: 'image/png', viewText: element.innerText });
+      },
       writeText: async (text, fileName, mimeType) =>
-        createFile(new Blob([text], { type: 'text/plain;charset=utf-8' }), fileName, mimeType),
+        createFile(new Blob([text], { type: 'text/plain;charset=utf-8' }), { fileName, mimeType }),
       readHeadingFontBase64: async () =>
         headingFontDataUrl.slice(headingFontDataUrl.indexOf(',') + 1),
     },
@@ -83,7 +87,7 @@ export function createSharingStandIns(
         if (device.getState().isPhotoAccessDenied) {
           throw new Error('saveImage requires permission: isPhotoAccessDenied=true');
         }
-        calls.record('savedPhotos', addFileName(file));
+        calls.record('savedPhotos', getNamedFile(file));
       },
     },
     share: {
@@ -92,7 +96,7 @@ export function createSharingStandIns(
         return true;
       },
       async shareFile(file) {
-        calls.record('sharedFiles', addFileName(file));
+        calls.record('sharedFiles', getNamedFile(file));
         return true;
       },
     },
