@@ -1,4 +1,5 @@
 import type { Reducer, UnknownAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 import {
   recentSearchesRestored,
   recentSearchesSlice,
@@ -60,7 +61,8 @@ export const savedRoutesBinding: SliceBinding<SavedRoute[]> = {
     name: 'northstep.savedRoutes',
     version: 1,
     defaultValue: [],
-    decode: createListDecoder(savedRouteSchema),
+    // Validating thousands of steps would otherwise dominate the launch.
+    decode: createListDecoder(z.compile(savedRouteSchema)),
   },
   createRestoreAction: savedRoutesRestored,
   writeFailureMessage: 'Couldn’t save to this phone. Check its free space and try again.',

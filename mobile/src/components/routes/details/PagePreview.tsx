@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_PAGE_ROW_COUNT } from '../../../export/pageLayout';
 import { MAP_ASPECT_RATIO, type RoutePage } from '../../../export/routePage';
@@ -16,7 +17,11 @@ interface PagePreviewProps {
 }
 
 /** The export page at the screen's width, in scalable text and with every step. */
-export function PagePreview({ page, isSnapshotLoading, onSnapshotError }: PagePreviewProps) {
+export const PagePreview = memo(function PagePreviewComponent({
+  page,
+  isSnapshotLoading,
+  onSnapshotError,
+}: PagePreviewProps) {
   return (
     <ThemeContext value={lightTheme}>
       <View style={styles.page}>
@@ -71,7 +76,7 @@ export function PagePreview({ page, isSnapshotLoading, onSnapshotError }: PagePr
       </View>
     </ThemeContext>
   );
-}
+});
 
 const styles = StyleSheet.create({
   page: {

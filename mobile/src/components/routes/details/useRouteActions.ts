@@ -78,6 +78,8 @@ export function useRouteActions(
   }
 
   async function addToPhotos() {
+    // Android's permission prompt pauses the map, which would lose a snapshot in progress.
+    await waitForSnapshot();
     if (!(await photoLibrary.requestPermission())) {
       dispatch(toastShown(PHOTO_PERMISSION_TOAST));
       return;
