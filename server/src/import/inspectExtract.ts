@@ -26,7 +26,7 @@ async function readFileInfo(extractPath: string): Promise<FileInfo> {
     throw new Error(
       error.code === 'ENOENT'
         ? 'The osmium command was not found on PATH. Install osmium-tool.'
-        : `${extractPath} is truncated or is not an OpenStreetMap extract (.osm.pbf or .osm): ${error.stderr.trim().replaceAll('\n', ' ')}`,
+        : `${extractPath} is empty, truncated or not an OpenStreetMap extract (.osm.pbf or .osm): ${error.stderr.trim().replaceAll('\n', ' ')}`,
     );
   });
   return JSON.parse(stdout);
@@ -56,7 +56,7 @@ export async function inspectExtract(extractPath: string): Promise<Bounds> {
   const fileInfo = await readFileInfo(extractPath);
   const { count, objects_ordered, multiple_versions } = fileInfo.data;
   if (count.nodes === 0 || count.ways === 0) {
-    throw new Error(`${extractPath} is empty or truncated: it contains no streets.`);
+    throw new Error(`${extractPath} contains no streets. It may be truncated.`);
   }
   if (!objects_ordered) {
     throw new Error(`${extractPath} is not sorted by type and id. Run "osmium sort" on it first.`);

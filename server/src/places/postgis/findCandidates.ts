@@ -95,11 +95,14 @@ export async function findCandidates(
   const words = tokens.map(token => token.word);
   const tsquery = indexQuery.tsquery + (streetsOnly ? ` & '${STREET_TERM}'` : '');
 
+  // PostgreSQL reports an underflow for the square of a coordinate such as 1e-200.
+  const [lat, lon] = [near?.lat.toFixed(7), near?.lon.toFixed(7)];
+
   async function selectCandidates(areaQuery: string, radiusM = 0) {
     const { rows } = await pool.query<Candidate & { nearbyCount: number }>({
       name: 'select-candidates',
       text: SELECT_CANDIDATES,
-      values: [areaQuery, near?.lat, near?.lon, words.join(' '), radiusM],
+      values: [areaQuery, lat, lon, words.join(' '), radiusM],
     });
     return rows;
   }

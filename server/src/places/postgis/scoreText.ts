@@ -19,6 +19,9 @@ const OTHER_NAME_PARTIAL_MATCH_PENALTY = 0.3;
 /** Every place of a category that the query names gets this score, so distance orders them. */
 export const CATEGORY_SCORE = 1.35;
 
+/** A house number. It is not the prefix of a longer number or of a postcode. */
+const SHORT_NUMBER_PATTERN = /^\d{1,3}$/;
+
 interface Match {
   quality: number;
   /** The matched range of the name without its spaces. It is empty for a match elsewhere. */
@@ -55,7 +58,9 @@ function matchField({ spellings }: Token, field: 'keywords' | 'context', words: 
   const paddedWords = ` ${words} `;
   const { wholeWord, prefix } = QUALITIES[field];
   const qualities = spellings
-    .filter(({ text }) => paddedWords.includes(` ${text}`))
+    .filter(({ text }) =>
+      paddedWords.includes(SHORT_NUMBER_PATTERN.test(text) ? ` ${text} ` : ` ${text}`),
+    )
     .map(({ text, weight }) => weight * (paddedWords.includes(` ${text} `) ? wholeWord : prefix));
   return { quality: Math.max(0, ...qualities), start: 0, end: 0 };
 }
