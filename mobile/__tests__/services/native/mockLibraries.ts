@@ -5,7 +5,7 @@ jest.mock('@mhpdev/react-native-speech', () => ({
   stop: jest.fn(async () => {}),
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: { saveAsset: jest.fn() },
@@ -53,7 +53,7 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'Polyline',
   PROVIDER_GOOGLE: 'google',
 }));
-jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 

@@ -36,7 +36,7 @@
 
         <meta-data android:name="com.google.android.geo.API_KEY" android:value="${mapsApiKey}" />
 
-        <!-- A configuration change that is not listed would recreate the activity and end navigation. -->
+        <!-- A configuration change that is not listed would recreate the activity and remount the app. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="density|fontScale|fontWeightAdjustment|keyboard|keyboardHidden|layoutDirection|locale|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
@@ -60,7 +60,6 @@
         <service
             android:name="com.asterinet.react.bgactions.RNBackgroundActionsTask"
             android:exported="false"
-            android:foregroundServiceType="location"
-            android:stopWithTask="true" />
+            android:foregroundServiceType="location" />
     </application>
 </manifest>
