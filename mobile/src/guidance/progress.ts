@@ -1,6 +1,6 @@
 import { computeDistanceM, type LatLon } from '@northstep/core';
 import type { Fix } from '../services/location';
-import { isAccurateFix } from './fixFilter';
+import { isAccurateFix, NAVIGATION_PROFILE } from './fixFilter';
 import { createOffsetEstimate, matchFix, type OffsetEstimate, type RouteMatch } from './matching';
 import { findNearbyProjections, type RouteGeometry, type StepGeometry } from './routeGeometry';
 
@@ -70,9 +70,14 @@ export function isWithinArrivalRadius(position: LatLon, destination: LatLon): bo
   return computeDistanceM(position, destination) <= ARRIVAL_RADIUS_M;
 }
 
+/** A fix strays from the route by its error, and a fast car overshoots the end between two fixes. */
+function isOnRoute({ estimate, projection }: RouteMatch, fix: Fix): boolean {
+  const overshootM = (estimate.speedMps * NAVIGATION_PROFILE.minIntervalMs) / 1000;
+  return projection.distanceM <= Math.max(ARRIVAL_RADIUS_M, 2 * fix.accuracyM, overshootM);
+}
+
 function detectArrival(route: RouteGeometry, match: RouteMatch | null, fix: Fix): boolean {
-  const maxRouteDistanceM = Math.max(ARRIVAL_RADIUS_M, 2 * fix.accuracyM);
-  if (!match || match.projection.distanceM > maxRouteDistanceM) {
+  if (!match || !isOnRoute(match, fix)) {
     return isWithinArrivalRadius(fix, route.destination);
   }
   // A switchback or a bridge can pass the destination long before the route ends.

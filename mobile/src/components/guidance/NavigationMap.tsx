@@ -1,5 +1,5 @@
 import type { RouteOption } from '@northstep/core';
-import { useMemo, type Ref } from 'react';
+import { useEffect, useMemo, type Ref } from 'react';
 import { computeNavigationZoom } from '../../guidance/camera';
 import { selectLastFix } from '../../store/guidance/locationSlice';
 import { getRouteGeometry, selectSession } from '../../store/guidance/sessionSlice';
@@ -42,6 +42,10 @@ export function NavigationMap({ route, camera, ...mapProps }: NavigationMapProps
         maxZoom: computeNavigationZoom('walk', arrivalFix.lat),
       },
     [arrivalFix, route],
+  );
+  useEffect(
+    () => camera.handlePaddingChange(),
+    [camera, mapProps.paddingTop, mapProps.paddingBottom],
   );
   return (
     <AppMap

@@ -37,11 +37,11 @@ export function StopGuard() {
   return (
     <Dialog
       title="Stop navigation?"
-      message="You’ll go back to the map."
+      message="Guidance stops and you go back to the map."
       onClose={() => setIsConfirming(false)}
     >
       <DialogActions
-        confirmLabel="Stop"
+        confirmLabel="Stop navigation"
         cancelLabel="Keep going"
         isDestructive
         onConfirm={stopSession}

@@ -1,4 +1,4 @@
-import type { LatLon, RouteOption } from '@northstep/core';
+import { computeDestination, type LatLon, type RouteOption } from '@northstep/core';
 import { computeNavigationZoom, shouldRecenter } from '../../guidance/camera';
 import type { MapCamera } from '../../services/map';
 import { selectCamera } from '../../store/cameraSlice';
@@ -12,7 +12,12 @@ import {
 } from '../../store/guidance/selectors';
 import { cameraPaused, cameraResumed, getRouteGeometry } from '../../store/guidance/sessionSlice';
 import type { RootState } from '../../store/types';
-import { computeFittedCamera } from '../../utils/mapCamera';
+import {
+  computeFittedCamera,
+  computeMetersPerPoint,
+  type Framing,
+  type ViewportSize,
+} from '../../utils/mapCamera';
 import type { AppMapHandle } from '../map/AppMap';
 
 interface CameraControllerOptions {
@@ -20,6 +25,18 @@ interface CameraControllerOptions {
   route: RouteOption;
   getMap: () => AppMapHandle | null;
   getScreenHeightPt: () => number;
+}
+
+/** The Recenter chip and the mute button cover this much of the viewport's lower edge. */
+const CONTROLS_HEIGHT_PT = 56;
+
+function fitAboveControls(framing: Framing, { width, height }: ViewportSize): MapCamera {
+  const { center, zoom } = computeFittedCamera(framing, {
+    width,
+    height: height - CONTROLS_HEIGHT_PT,
+  });
+  const shiftM = (CONTROLS_HEIGHT_PT / 2) * computeMetersPerPoint(center.lat, zoom);
+  return { center: computeDestination(center, 180, shiftM), zoom };
 }
 
 /** The position that the camera follows, or null while it must not move. */
@@ -39,14 +56,13 @@ export function createCameraController({
 }: CameraControllerOptions) {
   let followZoom = computeNavigationZoom(route.mode, route.origin.lat);
   let isMapReady = false;
-  let isGestureActive = false;
-  /** The camera shows something else than the user at `followZoom`, such as the whole route. */
+  /** The camera shows something other than the user at `followZoom`, such as the whole route. */
   let needsRecenter = true;
   let lastPosition: LatLon | null = null;
 
   function followUser() {
     const state = store.getState();
-    const position = isMapReady && !isGestureActive ? selectFollowedPosition(state) : null;
+    const position = isMapReady ? selectFollowedPosition(state) : null;
     if (position === lastPosition) {
       return;
     }
@@ -70,26 +86,29 @@ export function createCameraController({
       followUser();
     },
 
+    /** New padding moves the visible centre, but not the map. */
+    handlePaddingChange() {
+      if (lastPosition) {
+        needsRecenter = true;
+        lastPosition = null;
+        followUser();
+      }
+    },
+
     handleGestureStart() {
-      isGestureActive = true;
       store.dispatch(cameraPaused());
     },
 
+    /** The pause counts from the end of the gesture. A zoom while the whole route shows is not kept. */
     handleCameraIdle(camera: MapCamera, isGesture: boolean) {
-      // Recenter clears the flag, so the end of a fling that it cut short starts no new pause.
-      if (!isGestureActive) {
-        return;
+      if (isGesture) {
+        followZoom = needsRecenter ? followZoom : camera.zoom;
+        store.dispatch(cameraPaused());
       }
-      isGestureActive = false;
-      if (isGesture && !needsRecenter) {
-        followZoom = camera.zoom;
-      }
-      store.dispatch(cameraPaused());
     },
 
     recenter() {
       needsRecenter = true;
-      isGestureActive = false;
       store.dispatch(cameraResumed());
     },
 
@@ -106,7 +125,7 @@ export function createCameraController({
         activeRoute.destination,
         selectLastFix(store.getState()) ?? activeRoute.origin,
       ];
-      map.moveCamera(computeFittedCamera({ points, maxZoom: followZoom }, map.getViewportSize()));
+      map.moveCamera(fitAboveControls({ points, maxZoom: followZoom }, map.getViewportSize()));
     },
   };
 }

@@ -24,7 +24,7 @@ export function replanRoute(
         mode,
         from: { lat: from.lat, lon: from.lon },
         to: { lat: destination.lat, lon: destination.lon },
-        headingDeg: headingDeg === null ? undefined : Math.round(headingDeg),
+        headingDeg: headingDeg === null ? undefined : Math.round(headingDeg) % 360,
         avoidStairs,
         preferLit,
       });
