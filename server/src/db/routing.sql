@@ -10,7 +10,8 @@ WITH ways AS (
         THEN 'street'
       ELSE 'path'
     END AS kind,
-    tags->>'name' AS name,
+    coalesce(tags->>'name', CASE WHEN tags->>'highway' ~ '^(trunk|primary|secondary|tertiary)$'
+      THEN split_part(tags->>'ref', ';', 1) END) AS name,
     CASE
       WHEN tags->>'highway' = 'steps' AND tags->>'conveying' <> 'no' THEN 'escalator'
       WHEN tags->>'highway' = 'steps' THEN 'stairs'
@@ -91,6 +92,7 @@ SELECT
   geom
 FROM features;
 
+ALTER TABLE routing_features ADD PRIMARY KEY (id);
 CREATE INDEX ON routing_features USING gist (geom);
 
 CREATE TABLE routing_main_entrances AS

@@ -10,18 +10,17 @@ import type { Pool } from 'pg';
 import type { PlaceSource } from '../places/PlaceSource';
 import { connectOrigin, findDirectRoute } from './connectOrigin';
 import { findEntrance } from './findEntrance';
+import { findSteeredRoutes } from './findSteeredRoutes';
 import type { RoutePlanner } from './RoutePlanner';
 import { findViaStreet, selectDistinctRoutes } from './selectAlternatives';
-import { analyzeRoute } from './steps/analyzeRoute';
 import { measureSteps } from './steps/measureSteps';
 import { planArrival } from './steps/planArrival';
 import { planPathSteps } from './steps/planPathSteps';
-import { fetchSurroundings } from './surroundings/fetchSurroundings';
+import { createSurroundingsLoader } from './surroundings/createSurroundingsLoader';
 import { createValhallaClient } from './valhalla/createValhallaClient';
 import type { EngineRoute } from './valhalla/EngineRoute';
 
 const ROUTE_ID_LENGTH = 16;
-const DEPARTURE_VERBS = { walk: 'Walk', bike: 'Cycle' };
 
 interface RoutePlannerOptions {
   pool: Pool;
@@ -69,11 +68,12 @@ export async function createRoutePlanner({
   tileDirectory,
 }: RoutePlannerOptions): Promise<RoutePlanner> {
   const valhalla = await createValhallaClient(tileDirectory);
+  const loadSurroundings = createSurroundingsLoader(pool);
 
   async function findDirections(request: RouteRequest): Promise<Directions[]> {
     const { mode, from, to } = request;
     const entrance = await findEntrance(pool, from, to);
-    const engineRoutes = await valhalla.findRoutes({ ...request, to: entrance ?? to });
+    const engineRoutes = await findSteeredRoutes(valhalla, { ...request, to: entrance ?? to });
     if (!engineRoutes[0]) {
       return [];
     }
@@ -85,11 +85,9 @@ export async function createRoutePlanner({
     if (mode === 'car') {
       return routes.map(route => describeWithEngineSteps(route, to));
     }
-    const paths = routes.map(route => route.path);
-    const surroundings = await fetchSurroundings(pool, paths);
+    const surroundings = await loadSurroundings(routes.map(route => route.path));
     return routes.map(route => {
-      const analysis = analyzeRoute(route, surroundings);
-      const plannedSteps = planPathSteps(analysis, surroundings, to, DEPARTURE_VERBS[mode]);
+      const plannedSteps = planPathSteps(route, surroundings, to, mode);
       return summarizeDirections(route, measureSteps(route, plannedSteps));
     });
   }

@@ -1,4 +1,11 @@
-import { interpolatePoint, projectOntoPath, type Path, type Step } from '@northstep/core';
+import {
+  findSegmentIndex,
+  interpolatePoint,
+  projectOntoSegment,
+  type LatLon,
+  type Path,
+  type Step,
+} from '@northstep/core';
 import type { EngineRoute } from './valhalla/EngineRoute';
 
 /** The two sidewalks of a wide street are this far apart. */
@@ -6,14 +13,25 @@ export const SAME_STREET_DISTANCE_M = 30;
 export const MAX_SHARED_RATIO = 0.7;
 const SAMPLE_COUNT = 30;
 
+function isNearPath(path: Path, point: LatLon): boolean {
+  let offsetM = 0;
+  while (offsetM < path.lengthM) {
+    const index = findSegmentIndex(path, offsetM);
+    const excessM = projectOntoSegment(path, index, point).distanceM - SAME_STREET_DISTANCE_M;
+    if (excessM <= 0) {
+      return true;
+    }
+    // The path cannot come near enough within `excessM` of this segment's end.
+    offsetM = path.offsetsM[index + 1]! + excessM;
+  }
+  return false;
+}
+
 function computeSharedRatio(path: Path, otherPath: Path): number {
   const samples = Array.from({ length: SAMPLE_COUNT }, (_, index) =>
     interpolatePoint(path, ((index + 0.5) * path.lengthM) / SAMPLE_COUNT),
   );
-  const sharedSamples = samples.filter(
-    point => projectOntoPath(otherPath, point).distanceM <= SAME_STREET_DISTANCE_M,
-  );
-  return sharedSamples.length / SAMPLE_COUNT;
+  return samples.filter(point => isNearPath(otherPath, point)).length / SAMPLE_COUNT;
 }
 
 /** Drops each route that mostly follows the streets of an earlier one. */

@@ -11,6 +11,7 @@ export interface SideTurns {
 /** What the traveller does at the start of a step. */
 export type Action =
   | { type: 'depart'; bearingDeg: number }
+  | { type: 'connect'; bearingDeg: number }
   | { type: 'continue' }
   | { type: 'turn'; angleDeg: number }
   | { type: 'double_turn'; firstSide: Side; secondSide: Side }

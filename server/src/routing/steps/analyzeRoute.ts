@@ -1,5 +1,5 @@
 import type { Path } from '@northstep/core';
-import type { Surroundings } from '../surroundings/createSurroundings';
+import type { Surroundings } from '../surroundings/Surroundings';
 import type { EngineRoute, Junction } from '../valhalla/EngineRoute';
 import { describeSegments, type Segment } from './describeSegments';
 import { findCorners, type Corner } from './findCorners';
@@ -24,12 +24,14 @@ export function analyzeRoute(route: EngineRoute, surroundings: Surroundings): Ro
   return {
     path,
     segments,
-    corners: findCorners(path),
+    corners: findCorners(path, segments),
     crossings: findCrossings(path, segments, surroundings),
     facilities: findFacilities(route, segments, surroundings),
-    junctions: route.junctions.map(junction => ({
-      ...junction,
-      offsetM: path.offsetsM[junction.vertexIndex]!,
+    junctions: route.junctions.map(({ vertexIndex, routeAngleDeg, branchAnglesDeg }) => ({
+      vertexIndex,
+      routeAngleDeg,
+      branchAnglesDeg,
+      offsetM: path.offsetsM[vertexIndex]!,
     })),
     connectorLengthM: hasConnector ? path.offsetsM[1]! : 0,
   };

@@ -1,14 +1,14 @@
 import { computeDistanceM, computeTurnAngleDeg, interpolatePoint } from '@northstep/core';
 import type { Action } from './Action';
 import type { RouteAnalysis } from './analyzeRoute';
-import type { Label } from './describeSegments';
+import { isWayLabel } from './describeSegments';
 import { MIN_TURN_ANGLE_DEG } from './findCorners';
-import type { Crossing } from './findCrossings';
 import { MIN_STEP_LENGTH_M, type DecisionPoint } from './findDecisionPoints';
 import type { Facility } from './findFacilities';
 import { findForkSide, getSide, type Side } from './findForkSide';
 import { computeGapM, getLengthM } from './intervals';
 import { computeChordBearingDeg, computeNetTurnDeg } from './pathAngles';
+import type { SelectedCrossing, Transition } from './selectCrossing';
 
 /** A way that bends less than this needs no instruction unless another way goes straight on. */
 const MIN_UNFORCED_BEND_DEG = 55;
@@ -16,19 +16,10 @@ const BEND_WINDOW_M = 25;
 const MIN_SIDE_TURN_DEG = 45;
 /** A smaller sideways shift between two opposite corners is a jog. */
 const MIN_DOUBLE_TURN_SHIFT_M = 9;
-const MIN_REVERSAL_DEG = 140;
+const MIN_REVERSAL_DEG = 130;
 /** Two branches that diverge less than this over BEND_WINDOW_M still follow the same street. */
 const MIN_STREET_FORK_BEND_DEG = 20;
 const JUNCTION_REACH_M = 10;
-
-export interface ActionContext {
-  point: DecisionPoint;
-  labelBefore: Label | null;
-  labelAfter: Label | null;
-  crossing: Crossing | null;
-  /** Whether the next decision point is at the far side of `crossing`. */
-  isCrossingWholeStep: boolean;
-}
 
 function findTurnSide(fromBearingDeg: number, toBearingDeg: number): Side | null {
   const angleDeg = computeTurnAngleDeg(fromBearingDeg, toBearingDeg);
@@ -66,17 +57,25 @@ function chooseFacilityAction(
 
 function chooseCrossingAction(
   analysis: RouteAnalysis,
-  { point, isCrossingWholeStep }: ActionContext,
-  crossing: Crossing,
+  point: DecisionPoint,
+  { crossing, isWholeStep }: SelectedCrossing,
 ): Action {
   const { inDeg, outDeg } = measureBearings(analysis, point);
   return {
     type: 'cross',
     crossing,
-    isWholeStep: isCrossingWholeStep,
+    isWholeStep,
     entrySide: crossing.offsetM > point.startM ? findTurnSide(inDeg, crossing.bearingDeg) : null,
     exitSide: crossing.offsetM < point.endM ? findTurnSide(crossing.bearingDeg, outDeg) : null,
   };
+}
+
+/** A left turn of 200° has the bearings of a right turn of 160°, so the corners give the side. */
+function computeTurnDeg({ path }: RouteAnalysis, { startM, endM, corners }: DecisionPoint): number {
+  const angleDeg = computeNetTurnDeg(path, startM, endM, MIN_STEP_LENGTH_M);
+  const cornerSumDeg = corners.reduce((sumDeg, corner) => sumDeg + corner.angleDeg, 0);
+  const isOverturned = Math.abs(angleDeg) >= MIN_REVERSAL_DEG && angleDeg * cornerSumDeg < 0;
+  return isOverturned ? -angleDeg : angleDeg;
 }
 
 function findDoubleTurn({ path }: RouteAnalysis, point: DecisionPoint, netAngleDeg: number) {
@@ -96,26 +95,32 @@ function findDoubleTurn({ path }: RouteAnalysis, point: DecisionPoint, netAngleD
 }
 
 /** Returns null where a traveller who just follows the way needs no instruction. */
-export function chooseAction(analysis: RouteAnalysis, context: ActionContext): Action | null {
-  const { point, labelBefore, labelAfter, crossing } = context;
+export function chooseAction(
+  analysis: RouteAnalysis,
+  { point, labelBefore, labelAfter }: Transition,
+  crossing: SelectedCrossing | null,
+): Action | null {
   if (point.facility) {
     return chooseFacilityAction(analysis, point, point.facility);
   }
   if (crossing) {
-    return chooseCrossingAction(analysis, context, crossing);
+    return chooseCrossingAction(analysis, point, crossing);
   }
 
   const { path } = analysis;
-  const angleDeg = computeNetTurnDeg(path, point.startM, point.endM, MIN_STEP_LENGTH_M);
+  const angleDeg = computeTurnDeg(analysis, point);
   const bendDeg = Math.abs(computeNetTurnDeg(path, point.startM, point.endM, BEND_WINDOW_M));
   const junctions = analysis.junctions.filter(
     ({ offsetM }) => computeGapM(point, offsetM) <= JUNCTION_REACH_M,
   );
   const isNewName = point.isRequired || labelBefore?.name !== labelAfter?.name;
-  const isSameStreet = !isNewName && ['on', 'along'].includes(labelAfter?.relation ?? '');
+  const isSameStreet = !isNewName && isWayLabel(labelAfter);
 
   const doubleTurn = findDoubleTurn(analysis, point, angleDeg);
-  if (doubleTurn && (!isSameStreet || doubleTurn.firstSide === doubleTurn.secondSide)) {
+  // A sidewalk steps aside at a crossing that is set back from the junction.
+  const isSidewalkJog =
+    !isNewName && labelAfter?.relation === 'along' && Math.abs(angleDeg) < MIN_SIDE_TURN_DEG;
+  if (doubleTurn && !isSidewalkJog) {
     return doubleTurn;
   }
 

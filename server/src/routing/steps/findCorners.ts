@@ -1,9 +1,12 @@
-import type { Path } from '@northstep/core';
+import { computeTurnAngleDeg, type Path } from '@northstep/core';
+import type { Segment } from './describeSegments';
 import { computeNetTurnDeg } from './pathAngles';
 
 export const MIN_TURN_ANGLE_DEG = 30;
 /** Over this distance on each side, a 4 m jog stays under MIN_TURN_ANGLE_DEG. */
 const CORNER_WINDOW_M = 12;
+/** A vertex on a straight line is no corner, however near it is to one. */
+const MIN_VERTEX_ANGLE_DEG = 5;
 
 export interface Corner {
   offsetM: number;
@@ -12,9 +15,15 @@ export interface Corner {
 }
 
 /** Returns the vertices at which the path turns most, among those that turn the same way nearby. */
-export function findCorners(path: Path): Corner[] {
-  const bends = path.offsetsM
-    .map(offsetM => ({
+export function findCorners(path: Path, segments: readonly Segment[]): Corner[] {
+  const bends = segments
+    .filter(
+      ({ bearingDeg, index }) =>
+        index > 0 &&
+        Math.abs(computeTurnAngleDeg(segments[index - 1]!.bearingDeg, bearingDeg)) >=
+          MIN_VERTEX_ANGLE_DEG,
+    )
+    .map(({ startM: offsetM }) => ({
       offsetM,
       angleDeg: computeNetTurnDeg(path, offsetM, offsetM, CORNER_WINDOW_M),
     }))

@@ -1,5 +1,5 @@
 import { computeTurnAngleDeg, type Path } from '@northstep/core';
-import type { NearbyFeature, Surroundings } from '../surroundings/createSurroundings';
+import type { Surroundings } from '../surroundings/Surroundings';
 import { isEnclosed, SAME_POINT_TOLERANCE_M, type Segment } from './describeSegments';
 import { computeChordBearingDeg } from './pathAngles';
 
@@ -14,12 +14,18 @@ export interface Crossing {
   bearingDeg: number;
 }
 
-function isCrossedAt({ feature, offsetM }: NearbyFeature, bearingsDeg: number[]): boolean {
-  const streetBearingDeg = computeChordBearingDeg(feature.path, offsetM - 1, offsetM + 1);
-  const anglesDeg = bearingsDeg.map(bearing => computeTurnAngleDeg(streetBearingDeg, bearing));
-  const isSteep = (angleDeg: number) =>
-    angleDeg > MIN_CROSSING_ANGLE_DEG && angleDeg < 180 - MIN_CROSSING_ANGLE_DEG;
-  return anglesDeg.every(isSteep) || anglesDeg.every(angleDeg => isSteep(-angleDeg));
+const isSteepRight = (angleDeg: number) =>
+  angleDeg > MIN_CROSSING_ANGLE_DEG && angleDeg < 180 - MIN_CROSSING_ANGLE_DEG;
+
+/** Returns whether the path arrives from one side of the street and leaves on the other. */
+function isCrossedAt(path: Path, offsetM: number, streetBearingDeg: number): boolean {
+  const anglesDeg = [offsetM - HALF_CROSSING_LENGTH_M, offsetM].map(startM =>
+    computeTurnAngleDeg(
+      streetBearingDeg,
+      computeChordBearingDeg(path, startM, startM + HALF_CROSSING_LENGTH_M),
+    ),
+  );
+  return anglesDeg.every(isSteepRight) || anglesDeg.every(angleDeg => isSteepRight(-angleDeg));
 }
 
 /**
@@ -31,25 +37,25 @@ export function findCrossings(
   segments: readonly Segment[],
   surroundings: Surroundings,
 ): Crossing[] {
-  return segments.slice(1).flatMap(({ index, startM: offsetM, isOnStreet, structure }) => {
+  const crossings: Crossing[] = [];
+  for (const { index, startM: offsetM, isOnStreet, structure } of segments.slice(1)) {
     if (isOnStreet || segments[index - 1]!.isOnStreet || isEnclosed(structure)) {
-      return [];
+      continue;
     }
-    const [beforeM, afterM] = [offsetM - HALF_CROSSING_LENGTH_M, offsetM + HALF_CROSSING_LENGTH_M];
-    const street = surroundings
-      .findNearby(path.points[index]!, SAME_POINT_TOLERANCE_M, ['street'])
+    const streetName = surroundings
+      .findWays(path.points[index]!, SAME_POINT_TOLERANCE_M)
       .find(
-        nearby =>
-          nearby.feature.name !== null &&
-          isCrossedAt(nearby, [
-            computeChordBearingDeg(path, beforeM, offsetM),
-            computeChordBearingDeg(path, offsetM, afterM),
-          ]),
+        ({ feature, bearingDeg }) =>
+          feature.kind === 'street' && feature.name && isCrossedAt(path, offsetM, bearingDeg),
+      )?.feature.name;
+    if (streetName) {
+      const bearingDeg = computeChordBearingDeg(
+        path,
+        offsetM - HALF_CROSSING_LENGTH_M,
+        offsetM + HALF_CROSSING_LENGTH_M,
       );
-    if (!street) {
-      return [];
+      crossings.push({ streetName, offsetM, bearingDeg });
     }
-    const bearingDeg = computeChordBearingDeg(path, beforeM, afterM);
-    return [{ streetName: street.feature.name!, offsetM, bearingDeg }];
-  });
+  }
+  return crossings;
 }

@@ -7,9 +7,7 @@ import { findNameChangesM } from './labels';
 
 /** Corners closer together than this are one instruction. */
 export const MIN_STEP_LENGTH_M = 15;
-/** The same for two corners with a street crossing between them. */
-const MAX_MERGED_CROSSING_LENGTH_M = 19;
-/** One instruction cannot describe a longer chain of corners. */
+/** One instruction cannot describe a longer chain of corners, or a wider crossing and its turn. */
 const MAX_CORNER_GROUP_LENGTH_M = 24;
 /** A fork or a name change this near to another decision point is part of it. */
 const MIN_MINOR_POINT_GAP_M = 20;
@@ -38,7 +36,7 @@ function groupCorners(corners: Corner[], crossings: RouteAnalysis['crossings']):
   const gaps = corners.slice(1).map((corner, index) => {
     const gap = { startM: corners[index]!.offsetM, endM: corner.offsetM };
     const hasCrossing = crossings.some(({ offsetM }) => computeGapM(gap, offsetM) === 0);
-    return getLengthM(gap) / (hasCrossing ? MAX_MERGED_CROSSING_LENGTH_M : MIN_STEP_LENGTH_M);
+    return getLengthM(gap) / (hasCrossing ? MAX_CORNER_GROUP_LENGTH_M : MIN_STEP_LENGTH_M);
   });
   const widestGap = Math.max(0, ...gaps);
   if (widestGap < 1 && getLengthM(interval) <= MAX_CORNER_GROUP_LENGTH_M) {

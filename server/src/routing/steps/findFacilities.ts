@@ -1,4 +1,4 @@
-import type { Surroundings } from '../surroundings/createSurroundings';
+import type { Surroundings } from '../surroundings/Surroundings';
 import type { Incline } from '../surroundings/MapFeature';
 import type { EngineRoute } from '../valhalla/EngineRoute';
 import { SAME_POINT_TOLERANCE_M, type Segment } from './describeSegments';
@@ -21,13 +21,17 @@ function listWayFacilities(segments: readonly Segment[]): Facility[] {
   );
 }
 
-function listElevatorNodes({ path }: EngineRoute, surroundings: Surroundings): Facility[] {
-  return path.points.slice(1, -1).flatMap((point, index) => {
-    const offsetM = path.offsetsM[index + 1]!;
-    return surroundings.findNearby(point, SAME_POINT_TOLERANCE_M, ['elevator']).length > 0
-      ? [{ kind: 'elevator', incline: null, startM: offsetM, endM: offsetM }]
-      : [];
-  });
+function listElevatorNodes(route: EngineRoute, surroundings: Surroundings): Facility[] {
+  const { points, offsetsM } = route.path;
+  return route.junctions
+    .filter(
+      ({ vertexIndex }) =>
+        surroundings.findObjects(points[vertexIndex]!, SAME_POINT_TOLERANCE_M, ['elevator'])[0],
+    )
+    .map(({ vertexIndex }) => {
+      const offsetM = offsetsM[vertexIndex]!;
+      return { kind: 'elevator', incline: null, startM: offsetM, endM: offsetM };
+    });
 }
 
 function listEngineFacilities({ path, steps }: EngineRoute): Facility[] {

@@ -1,5 +1,5 @@
 import type { LatLon } from '@northstep/core';
-import type { NearbyFeature, Surroundings } from '../surroundings/createSurroundings';
+import type { NearbyFeature, Surroundings } from '../surroundings/Surroundings';
 
 export const MAX_LANDMARK_DISTANCE_M = 30;
 /** A shop front is noticed from about half as far as a named building or a monument. */
@@ -15,7 +15,7 @@ export function findLandmark(
   excludedName: string | null,
 ): string | null {
   const [landmark] = surroundings
-    .findNearby(point, MAX_LANDMARK_DISTANCE_M, ['building', 'sight', 'shop'])
+    .findObjects(point, MAX_LANDMARK_DISTANCE_M, ['building', 'sight', 'shop'])
     .filter(({ feature }) => feature.name !== excludedName)
     .filter(nearby => computeApparentDistanceM(nearby) <= MAX_LANDMARK_DISTANCE_M)
     .sort((left, right) => computeApparentDistanceM(left) - computeApparentDistanceM(right));

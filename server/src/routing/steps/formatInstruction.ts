@@ -1,12 +1,12 @@
 import { getCompassDirection, type Maneuver } from '@northstep/core';
 import type { Structure } from '../surroundings/MapFeature';
 import type { Action } from './Action';
-import type { Label } from './describeSegments';
+import { isWayLabel, type Label } from './describeSegments';
 import { getSide } from './findForkSide';
 
-const MIN_FULL_TURN_DEG = 50;
-const MIN_SHARP_TURN_DEG = 130;
-const MIN_U_TURN_DEG = 170;
+export const MIN_FULL_TURN_DEG = 50;
+export const MIN_SHARP_TURN_DEG = 130;
+export const MIN_U_TURN_DEG = 170;
 
 /** What an instruction can say about the way that follows its action. */
 export interface Wording {
@@ -14,8 +14,9 @@ export interface Wording {
   label: Label | null;
   /** Whether the previous step has the same label. */
   isSameLabel: boolean;
+  /** A landmark at the start of the step. */
   landmarkName: string | null;
-  /** The name that an unnamed step leads to. */
+  /** What the step leads to. */
   towardName: string | null;
   /** The structure that the step goes over or through. */
   structure: Structure | null;
@@ -25,6 +26,7 @@ export interface Wording {
 
 /** Whether the traveller changes onto a way or is already on it. */
 type Motion = 'join' | 'follow';
+type Phrase = [maneuver: Maneuver, text: string];
 
 const PREPOSITIONS: Record<Label['relation'], Record<Motion | 'stay', string>> = {
   on: { join: 'onto', follow: 'on', stay: 'to stay on' },
@@ -44,24 +46,35 @@ const STRUCTURE_PHRASES: Partial<Record<Structure, { enter: string; inside: stri
 const joinWords = (...words: (string | null | undefined | false)[]) =>
   words.filter(Boolean).join(' ');
 
+/** Names the way, or else a landmark, or else what lies ahead. Returns '' when nothing has a name. */
 function formatWay(wording: Wording, motion: Motion): string {
   const { label, isSameLabel, landmarkName, towardName, structure, isInsideStructure } = wording;
-  const phrases = structure && STRUCTURE_PHRASES[structure];
-  const structurePhrase = phrases?.[isInsideStructure ? 'inside' : 'enter'];
-  const landmarkPhrase = landmarkName && `${motion === 'join' ? 'at' : 'past'} ${landmarkName}`;
-  if (!label) {
-    const towardPhrase = towardName && `toward ${towardName}`;
-    const fallback = motion === 'join' ? 'onto the path' : 'on the path';
-    return joinWords(landmarkPhrase, structurePhrase, !landmarkName && towardPhrase) || fallback;
+  if (landmarkName) {
+    return `at ${landmarkName}`;
   }
-  const preposition =
-    PREPOSITIONS[label.relation][isSameLabel && motion === 'join' ? 'stay' : motion];
-  const wayPhrase = landmarkPhrase || `${preposition} ${label.name}`;
-  const hasSuffix = structurePhrase && !isInsideStructure && label.relation !== 'building';
-  return hasSuffix ? `${wayPhrase}, ${structurePhrase}` : wayPhrase;
+  if (!label) {
+    const phrases = structure && STRUCTURE_PHRASES[structure];
+    const structurePhrase = phrases?.[isInsideStructure ? 'inside' : 'enter'];
+    return joinWords(structurePhrase, towardName && `toward ${towardName}`);
+  }
+  const isStaying = isSameLabel && motion === 'join';
+  return isStaying && towardName && !isWayLabel(label)
+    ? `toward ${towardName}`
+    : `${PREPOSITIONS[label.relation][isStaying ? 'stay' : motion]} ${label.name}`;
 }
 
-function formatTurn(angleDeg: number): [Maneuver, string] {
+/** Mentions a structure that `formatWay` leaves out in favour of a name. */
+function formatStructureSuffix(wording: Wording): string {
+  const { label, landmarkName, structure, isInsideStructure } = wording;
+  const isCovered = label
+    ? label.relation === 'building' && structure !== 'underpass'
+    : !landmarkName;
+  return !structure || isInsideStructure || isCovered
+    ? ''
+    : `, ${STRUCTURE_PHRASES[structure]!.enter}`;
+}
+
+function formatTurn(angleDeg: number): Phrase {
   const side = getSide(angleDeg);
   const magnitudeDeg = Math.abs(angleDeg);
   if (magnitudeDeg >= MIN_U_TURN_DEG) {
@@ -78,19 +91,25 @@ function formatTurn(angleDeg: number): [Maneuver, string] {
 function formatCrossing(
   { crossing: { streetName }, entrySide, exitSide, isWholeStep }: Action & { type: 'cross' },
   wording: Wording,
-): [Maneuver, string] {
+): Phrase {
   if (isWholeStep) {
-    return ['cross', `Cross ${streetName}`];
+    return ['cross', joinWords(`Cross ${streetName}`, entrySide && `on your ${entrySide}`)];
   }
-  const isAlongCrossedStreet = wording.label?.name === streetName;
-  const formatRest = (motion: Motion) => !isAlongCrossedStreet && formatWay(wording, motion);
+  const formatRest = (motion: Motion) =>
+    wording.label?.name !== streetName && formatWay(wording, motion);
   if (entrySide && !exitSide) {
-    const text = `Turn ${entrySide}, cross ${streetName} and continue`;
-    return [entrySide, joinWords(text, formatRest('follow'))];
+    return [
+      entrySide,
+      `${joinWords(`Turn ${entrySide}`, formatRest('join'))}, crossing ${streetName}`,
+    ];
+  }
+  // "Continue" gives no direction to a traveller who has only now reached the street.
+  const isJoiningCrossedStreet = wording.label?.name === streetName && !wording.isSameLabel;
+  if (entrySide && exitSide && entrySide !== exitSide && isJoiningCrossedStreet) {
+    return [entrySide, `Turn ${entrySide}, cross ${streetName}, then turn ${exitSide}`];
   }
   if (exitSide && (!entrySide || entrySide === exitSide)) {
-    const text = `Cross ${streetName}, then turn ${exitSide}`;
-    return [exitSide, joinWords(text, formatRest('join'))];
+    return [exitSide, joinWords(`Cross ${streetName}, then turn ${exitSide}`, formatRest('join'))];
   }
   return ['cross', joinWords(`Cross ${streetName} and continue`, formatRest('follow'))];
 }
@@ -98,45 +117,62 @@ function formatCrossing(
 function formatFacility(
   { facility: { kind, incline }, entrySide, exitSide }: Action & { type: 'facility' },
   wording: Wording,
-): [Maneuver, string] {
+): Phrase {
   const text = joinWords(`Take the ${kind}`, incline, entrySide && `on your ${entrySide}`);
-  const hasNewLabel = wording.label && !wording.isSameLabel;
+  const { label, isSameLabel, structure, isInsideStructure } = wording;
+  const isNewWay = label ? !isSameLabel : structure && !isInsideStructure;
   if (exitSide) {
-    const rest = hasNewLabel && formatWay(wording, 'join');
-    return [kind, joinWords(`${text}, then turn ${exitSide}`, rest)];
+    return [
+      kind,
+      joinWords(`${text}, then turn ${exitSide}`, isNewWay && formatWay(wording, 'join')),
+    ];
   }
-  const hasNewWay = hasNewLabel || (wording.structure && !wording.isInsideStructure);
-  return [kind, hasNewWay ? `${text} and continue ${formatWay(wording, 'follow')}` : text];
+  return [kind, joinWords(text, isNewWay && `and continue ${formatWay(wording, 'follow')}`)];
 }
 
-export function formatInstruction(action: Action, wording: Wording): [Maneuver, string] {
+function formatAction(action: Action, wording: Wording): Phrase {
+  const { departureVerb, label, isSameLabel, towardName } = wording;
+  const addWay = (text: string, motion: Motion = 'join') =>
+    joinWords(text, formatWay(wording, motion));
   switch (action.type) {
-    case 'depart': {
-      const direction = getCompassDirection(action.bearingDeg);
-      return ['depart', `${wording.departureVerb} ${direction} ${formatWay(wording, 'follow')}`];
-    }
+    case 'depart':
+      return [
+        'depart',
+        addWay(`${departureVerb} ${getCompassDirection(action.bearingDeg)}`, 'follow'),
+      ];
+    case 'connect':
+      return [
+        'depart',
+        `${departureVerb} ${getCompassDirection(action.bearingDeg)} to ${towardName ?? 'the path'}`,
+      ];
     case 'continue': {
-      const isOntoStreet = wording.label?.relation === 'on' && !wording.isSameLabel;
-      return ['straight', `Continue ${formatWay(wording, isOntoStreet ? 'join' : 'follow')}`];
+      const motion = label?.relation === 'on' && !isSameLabel ? 'join' : 'follow';
+      return ['straight', `Continue ${formatWay(wording, motion) || 'straight'}`];
     }
     case 'turn': {
       const [maneuver, text] = formatTurn(action.angleDeg);
-      return [maneuver, `${text} ${formatWay(wording, 'join')}`];
+      return [maneuver, addWay(text)];
     }
     case 'double_turn': {
       const { firstSide, secondSide } = action;
       const second = firstSide === secondSide ? `${secondSide} again` : secondSide;
-      return [firstSide, `Turn ${firstSide}, then ${second} ${formatWay(wording, 'join')}`];
+      return [firstSide, addWay(`Turn ${firstSide}, then ${second}`)];
     }
     case 'fork':
-      return [`keep_${action.side}`, `Keep ${action.side} ${formatWay(wording, 'join')}`];
-    case 'roundabout': {
-      const direction = action.side ? `turn ${action.side}` : 'go straight';
-      return ['roundabout', `At the roundabout, ${direction} ${formatWay(wording, 'join')}`];
-    }
+      return [`keep_${action.side}`, addWay(`Keep ${action.side}`)];
+    case 'roundabout':
+      return [
+        'roundabout',
+        addWay(`At the roundabout, ${action.side ? `turn ${action.side}` : 'go straight'}`),
+      ];
     case 'cross':
       return formatCrossing(action, wording);
     case 'facility':
       return formatFacility(action, wording);
   }
+}
+
+export function formatInstruction(action: Action, wording: Wording) {
+  const [maneuver, text] = formatAction(action, wording);
+  return { maneuver, instruction: text + formatStructureSuffix(wording) };
 }

@@ -1,13 +1,19 @@
+import { findSegmentIndex } from '@northstep/core';
+import type { RouteAnalysis } from './analyzeRoute';
 import type { Label, Segment } from './describeSegments';
-import type { Crossing } from './findCrossings';
-import { computeGapM, computeOverlapM, getLengthM, mergeIntervals } from './intervals';
-import type { Interval } from './intervals';
+import {
+  computeGapM,
+  computeOverlapM,
+  getLengthM,
+  mergeIntervals,
+  type Interval,
+} from './intervals';
 
 /** A name that applies for less than this is a side street's or a crossing's. */
 const MIN_NAMED_RUN_M = 25;
 /** A shorter interruption of a name is a junction. */
 const MAX_JUNCTION_LENGTH_M = 45;
-const CROSSING_REACH_M = 10;
+const CROSSING_REACH_M = 5;
 
 type Run = Interval & { label: Label | null };
 
@@ -35,26 +41,26 @@ export function findNameChangesM(segments: readonly Segment[]): number[] {
   });
 }
 
-/** Returns the label that holds for at least half of `interval`, not counting street crossings. */
+/** Returns the label that holds for more than half of `interval`, not counting street crossings. */
 export function findMainLabel(
-  segments: readonly Segment[],
-  crossings: readonly Crossing[],
+  { path, segments, crossings }: RouteAnalysis,
   interval: Interval,
 ): Label | null {
+  const counted = segments
+    .slice(findSegmentIndex(path, interval.startM), findSegmentIndex(path, interval.endM) + 1)
+    .filter(
+      segment =>
+        segment.label ||
+        crossings.every(({ offsetM }) => computeGapM(segment, offsetM) >= CROSSING_REACH_M),
+    );
   const lengthsM = new Map<string | undefined, number>();
-  const counted = segments.filter(
-    segment =>
-      computeOverlapM(segment, interval) > 0 &&
-      (segment.label ||
-        !crossings.some(({ offsetM }) => computeGapM(segment, offsetM) < CROSSING_REACH_M / 2)),
-  );
   let totalM = 0;
   for (const segment of counted) {
     const lengthM = computeOverlapM(segment, interval);
     lengthsM.set(segment.label?.name, (lengthsM.get(segment.label?.name) ?? 0) + lengthM);
     totalM += lengthM;
   }
-  const main = counted.filter(({ label }) => label && lengthsM.get(label.name)! >= totalM / 2);
+  const main = counted.filter(({ label }) => label && lengthsM.get(label.name)! > totalM / 2);
   // The longest segment decides between "onto" and "along".
   return main.sort((left, right) => getLengthM(right) - getLengthM(left))[0]?.label ?? null;
 }

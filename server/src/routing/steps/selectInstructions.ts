@@ -2,18 +2,16 @@ import { findSegmentIndex } from '@northstep/core';
 import type { Action } from './Action';
 import type { RouteAnalysis } from './analyzeRoute';
 import { chooseAction } from './chooseAction';
-import type { Label } from './describeSegments';
-import type { Crossing } from './findCrossings';
+import { isWayLabel, type Label } from './describeSegments';
 import { MIN_STEP_LENGTH_M, type DecisionPoint } from './findDecisionPoints';
-import { computeGapM, type Interval } from './intervals';
 import { findMainLabel } from './labels';
 import { computeChordBearingDeg } from './pathAngles';
+import { selectCrossing } from './selectCrossing';
 
-/** From a corner to the centre line of the street that is crossed there. */
-const CROSSING_REACH_M = 20;
-const MAX_CROSSING_STEP_LENGTH_M = 40;
-/** "Continue onto X" is not worth a step when the next instruction follows sooner than this. */
+/** "Continue onto X" is not worth a step when the next decision point follows sooner than this. */
 const MIN_CONTINUE_LENGTH_M = 50;
+/** An unnamed step this short takes the name of the way that it continues into. */
+const MAX_LEAD_IN_LENGTH_M = 45;
 const DEPARTURE_WINDOW_M = 20;
 
 export interface Instruction {
@@ -23,95 +21,104 @@ export interface Instruction {
   label: Label | null;
 }
 
-const isStreet = (label: Label | null) => label?.relation === 'on' || label?.relation === 'along';
-
 /** Returns the offset at which the action is due: the corner of a turn, else the first corner. */
 function findActionOffsetM({ startM, corners }: DecisionPoint, action: Action): number {
   const findStrongestCornerM = (sign: number) =>
-    corners.toSorted((a, b) => (b.angleDeg - a.angleDeg) * sign)[0]?.offsetM ?? startM;
+    corners.toSorted((left, right) => (right.angleDeg - left.angleDeg) * sign)[0]?.offsetM ??
+    startM;
   if (action.type === 'turn') {
     return findStrongestCornerM(Math.sign(action.angleDeg));
   }
-  if (action.type === 'cross' && !action.entrySide && action.exitSide) {
-    return findStrongestCornerM(action.exitSide === 'left' ? -1 : 1);
+  if (action.type === 'cross' && !action.entrySide) {
+    return action.exitSide
+      ? findStrongestCornerM(action.exitSide === 'left' ? -1 : 1)
+      : Math.min(startM, action.crossing.offsetM);
   }
   return startM;
 }
 
-function findVertexIndex({ path }: RouteAnalysis, offsetM: number): number {
-  return findSegmentIndex(path, offsetM);
+function planDeparture(analysis: RouteAnalysis, startM: number, endM: number): Instruction {
+  const { path, connectorLengthM } = analysis;
+  const label = findMainLabel(analysis, { startM, endM });
+  if (connectorLengthM > 0) {
+    const bearingDeg = computeChordBearingDeg(path, 0, connectorLengthM);
+    const action = { type: 'connect', bearingDeg } as const;
+    return { vertexIndex: 0, action, label: isWayLabel(label) ? null : label };
+  }
+  const windowM = Math.min(endM - startM, DEPARTURE_WINDOW_M) || DEPARTURE_WINDOW_M;
+  const bearingDeg = computeChordBearingDeg(path, startM, startM + windowM);
+  return { vertexIndex: 0, action: { type: 'depart', bearingDeg }, label };
 }
 
-/** Decides at which of `points` a step starts, and what the traveller does there. */
+/** "Turn left" and, 20 m later, "Continue along X" read better as "Turn left along X". */
+function mergeLeadIns({ path }: RouteAnalysis, instructions: Instruction[]): Instruction[] {
+  const merged: Instruction[] = [];
+  for (const instruction of instructions) {
+    const previous = merged.at(-1);
+    const isLeadIn =
+      previous &&
+      !previous.label &&
+      previous.action.type !== 'connect' &&
+      instruction.action.type === 'continue' &&
+      path.offsetsM[instruction.vertexIndex]! - path.offsetsM[previous.vertexIndex]! <=
+        MAX_LEAD_IN_LENGTH_M;
+    if (isLeadIn) {
+      const { action } = previous;
+      merged[merged.length - 1] = {
+        ...previous,
+        action: action.type === 'cross' ? { ...action, isWholeStep: false } : action,
+        label: instruction.label,
+      };
+    } else {
+      merged.push(instruction);
+    }
+  }
+  return merged;
+}
+
+/** Decides at which of `allPoints` a step starts, and what the traveller does there. */
 export function selectInstructions(
   analysis: RouteAnalysis,
   allPoints: readonly DecisionPoint[],
-): { instructions: Instruction[]; approachEndM: number } {
-  const { path, segments, crossings, connectorLengthM } = analysis;
-  const findLabel = (interval: Interval) => findMainLabel(segments, crossings, interval);
+): Instruction[] {
+  const { path, crossings } = analysis;
+  const findLabel = (startM: number, endM: number) => findMainLabel(analysis, { startM, endM });
 
+  // The first step gives the direction after the corners that lead onto the first way.
   const isAtStart = (point: DecisionPoint) => !point.isRequired && point.startM < MIN_STEP_LENGTH_M;
-  const isAtEnd = (point: DecisionPoint) =>
-    !point.facility && !isAtStart(point) && point.startM > path.lengthM - MIN_STEP_LENGTH_M;
-  const points = allPoints.filter(point => !isAtStart(point) && !isAtEnd(point));
+  const points = allPoints.filter(point => !isAtStart(point));
   const departureM = allPoints.findLast(point => isAtStart(point) && point.corners[0])?.endM ?? 0;
-  const approachEndM =
-    allPoints.find(point => isAtEnd(point) && point.corners[0])?.startM ?? path.lengthM;
-
-  const firstLegEndM = points[0]?.startM ?? path.lengthM;
-  const bearingEndM = Math.min(departureM + DEPARTURE_WINDOW_M, firstLegEndM || path.lengthM);
-  const instructions: Instruction[] = [
-    {
-      vertexIndex: 0,
-      action: { type: 'depart', bearingDeg: computeChordBearingDeg(path, departureM, bearingEndM) },
-      label: connectorLengthM > 0 ? null : findLabel({ startM: departureM, endM: firstLegEndM }),
-    },
-  ];
+  const instructions = [planDeparture(analysis, departureM, points[0]?.startM ?? path.lengthM)];
 
   let crossedUntilM = departureM;
   for (const [index, point] of points.entries()) {
-    const previous = instructions.at(-1)!;
-    const next = points[index + 1];
-    const leg = { startM: point.endM, endM: next?.startM ?? path.lengthM };
-    const legLengthM = leg.endM - leg.startM;
-    const labelAfter = findLabel(leg) ?? findLabel({ ...leg, startM: point.startM });
-    const labelBefore = previous.label;
-
-    // Side streets are crossed in passing. A crossing matters when it changes the side of the
-    // street that is left or joined, or when it lies between two paths.
-    const isRelevant = ({ streetName }: Crossing) =>
-      [labelBefore?.name, labelAfter?.name].includes(streetName) ||
-      (labelBefore?.name !== labelAfter?.name && !(isStreet(labelBefore) && isStreet(labelAfter)));
-    const ownCrossings = crossings.filter(
-      crossing =>
-        crossing.offsetM > crossedUntilM &&
-        crossing.offsetM < leg.endM &&
-        computeGapM(point, crossing.offsetM) <= CROSSING_REACH_M &&
-        isRelevant(crossing),
+    const nextPoint = points[index + 1];
+    const legEndM = nextPoint?.startM ?? path.lengthM;
+    const labelBefore = instructions.at(-1)!.label;
+    const labelAfter = findLabel(point.endM, legEndM) ?? findLabel(point.startM, legEndM);
+    const transition = { point, nextPoint, labelBefore, labelAfter };
+    const selected = selectCrossing(
+      crossings.filter(({ offsetM }) => offsetM > crossedUntilM),
+      transition,
     );
-    const crossing = ownCrossings[0] ?? null;
-    const isCrossingWholeStep =
-      crossing !== null &&
-      crossing.offsetM > point.endM &&
-      legLengthM <= MAX_CROSSING_STEP_LENGTH_M &&
-      Boolean(next?.corners[0]);
+    const action = chooseAction(analysis, transition, selected);
 
-    const context = { point, labelBefore, labelAfter, crossing, isCrossingWholeStep };
-    const action = chooseAction(analysis, context);
-    const isMinor =
-      !point.isRequired &&
-      (action?.type === 'continue' || (action?.type === 'cross' && !point.corners[0]));
-    if (!action || (isMinor && legLengthM < MIN_CONTINUE_LENGTH_M && next)) {
+    const isStraightOn =
+      action?.type === 'continue' ||
+      (action?.type === 'cross' &&
+        !point.corners[0] &&
+        action.crossing.streetName !== labelAfter?.name);
+    const isMinor = isStraightOn && !point.isRequired;
+    if (!action || (isMinor && nextPoint && legEndM - point.endM < MIN_CONTINUE_LENGTH_M)) {
       continue;
     }
-    if (action.type === 'cross') {
-      crossedUntilM = isCrossingWholeStep ? leg.endM : ownCrossings.at(-1)!.offsetM;
-    }
+    const isCrossing = action.type === 'cross';
+    crossedUntilM = isCrossing ? selected!.coveredUntilM : Math.max(crossedUntilM, point.startM);
     instructions.push({
-      vertexIndex: findVertexIndex(analysis, findActionOffsetM(point, action)),
+      vertexIndex: findSegmentIndex(path, findActionOffsetM(point, action)),
       action,
-      label: isCrossingWholeStep && action.type === 'cross' ? null : labelAfter,
+      label: isCrossing && action.isWholeStep ? null : labelAfter,
     });
   }
-  return { instructions, approachEndM };
+  return mergeLeadIns(analysis, instructions);
 }

@@ -9,7 +9,7 @@ export interface EngineStep {
   durationSec: number;
 }
 
-/** A junction on the route. Angles are relative to straight ahead; positive is to the right. */
+/** A node of the routing graph. Angles are relative to straight ahead; positive is to the right. */
 export interface Junction {
   vertexIndex: number;
   routeAngleDeg: number;

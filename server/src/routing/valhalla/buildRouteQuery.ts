@@ -14,6 +14,8 @@ export const MAX_UNCOVERED_SNAP_DISTANCE_M = 100;
 /** A way that connects to fewer nodes is an island, such as a courtyard or a platform. */
 const MIN_REACHABLE_NODE_COUNT = 100;
 const HEADING_TOLERANCE_DEG = 60;
+/** The nearest way to a moving traveller may be the opposite carriageway or a side street. */
+const HEADING_SNAP_RADIUS_M = 15;
 const STAIRS_PENALTY_SEC = 3600;
 
 const COSTINGS: Record<TravelMode, string> = { walk: 'pedestrian', bike: 'bicycle', car: 'auto' };
@@ -44,10 +46,11 @@ function buildLocation(point: LatLon, { coverage, radiusM }: SnapOptions) {
 
 export function buildRouteQuery(request: RouteRequest, snapOptions: SnapOptions) {
   const { mode, from, to, headingDeg, avoidStairs, preferLit } = request;
-  const heading =
-    headingDeg === undefined
-      ? {}
-      : { heading: Math.round(headingDeg) % 360, heading_tolerance: HEADING_TOLERANCE_DEG };
+  const heading = headingDeg !== undefined && {
+    heading: Math.round(headingDeg) % 360,
+    heading_tolerance: HEADING_TOLERANCE_DEG,
+    radius: Math.max(snapOptions.radiusM, HEADING_SNAP_RADIUS_M),
+  };
   return {
     locations: [
       { ...buildLocation(from, snapOptions), ...heading },

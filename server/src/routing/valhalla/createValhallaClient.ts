@@ -43,7 +43,12 @@ export async function createValhallaClient(tileDirectory: string): Promise<Valha
     for (const radiusM of SNAP_RADII_M) {
       try {
         const query = buildRouteQuery(request, { coverage, radiusM });
-        const response = await actor.route({ ...query, format: 'osrm' });
+        const response = await actor.route({
+          ...query,
+          format: 'osrm',
+          // Only car routes keep the engine's text.
+          directions_type: request.mode === 'car' ? 'instructions' : 'maneuvers',
+        });
         return (response.routes as OsrmRoute[]).map(parseOsrmRoute);
       } catch (error) {
         const { code } = error as { code: number };

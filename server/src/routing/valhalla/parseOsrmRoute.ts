@@ -10,7 +10,7 @@ interface OsrmIntersection {
 }
 
 interface OsrmStep {
-  maneuver: { type: string; modifier?: string; instruction: string };
+  maneuver: { type: string; modifier?: string; instruction?: string };
   intersections: [OsrmIntersection, ...OsrmIntersection[]];
   mode: string;
   name: string;
@@ -54,28 +54,26 @@ function parseStep(step: OsrmStep): EngineStep {
   return {
     vertexIndex: step.intersections[0].geometry_index,
     maneuver: parseManeuver(step),
-    instruction: step.maneuver.instruction.replace(/\.$/, ''),
+    instruction: step.maneuver.instruction?.replace(/\.$/, '') ?? '',
     // Valhalla joins the names of one way with "; ".
     streetName: (step.name || step.ref)?.split('; ')[0] ?? null,
     durationSec: step.duration,
   };
 }
 
-function parseJunction(intersection: OsrmIntersection): Junction[] {
+const isJunction = (intersection: OsrmIntersection): intersection is Required<OsrmIntersection> =>
+  intersection.in !== undefined && intersection.out !== undefined;
+
+function parseJunction(intersection: Required<OsrmIntersection>): Junction {
   const { bearings, entry, in: inIndex, out: outIndex } = intersection;
-  if (inIndex === undefined || outIndex === undefined) {
-    return [];
-  }
   const anglesDeg = bearings.map(bearingDeg =>
     computeTurnAngleDeg(bearings[inIndex]! + 180, bearingDeg),
   );
-  const branchAnglesDeg = anglesDeg.filter((_, index) => entry[index] && index !== outIndex);
-  const junction = {
+  return {
     vertexIndex: intersection.geometry_index,
     routeAngleDeg: anglesDeg[outIndex]!,
-    branchAnglesDeg,
+    branchAnglesDeg: anglesDeg.filter((_, index) => entry[index] && index !== outIndex),
   };
-  return branchAnglesDeg.length > 0 ? [junction] : [];
 }
 
 /** Of Valhalla's response formats, only OSRM's lists the branches at each junction. */
@@ -84,7 +82,10 @@ export function parseOsrmRoute({ geometry, legs: [leg] }: OsrmRoute): EngineRout
   return {
     path: buildPath(decodePolyline(geometry)),
     steps: steps.map(parseStep),
-    junctions: steps.flatMap(step => step.intersections).flatMap(parseJunction),
+    junctions: steps
+      .flatMap(step => step.intersections)
+      .filter(isJunction)
+      .map(parseJunction),
     hasConnector: false,
   };
 }
