@@ -43,7 +43,10 @@ function restrictImports(files, group) {
 
 module.exports = defineConfig(
   globalIgnores(['**/build/', '**/dist/', '**/coverage/', 'data/', 'mobile/{android,ios,vendor}/']),
-  { files: ['{mobile,dev}/**/*.{ts,tsx}'], extends: [reactNativeConfig] },
+  {
+    files: ['{mobile,dev}/**/*.{ts,tsx}', 'mobile/index.js', 'dev/phone/index.js'],
+    extends: [reactNativeConfig],
+  },
   eslint.configs.recommended,
   { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.recommended] },
   {

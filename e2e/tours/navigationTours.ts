@@ -1,0 +1,70 @@
+import { buildPath, computeDestination, decodePolyline, interpolatePoint } from '@northstep/core';
+import { DESTINATION_CAFE } from '@northstep/dev/town/landmarks';
+import { pressButton, waitForText, type Tour } from './Tour';
+
+export const NAVIGATION_TOURS: Tour[] = [
+  {
+    name: 'routes',
+    async run({ app, page, inspectState }) {
+      await app.planWalk();
+      await inspectState('walk');
+      await app.routeOptions.selectMode('Bike');
+      await inspectState('bike');
+      await page.route('**/api/routes?mode=car*', () => {});
+      await app.routeOptions.getModeButton('Car').click();
+      await inspectState('loading');
+      await waitForText(page, 'No connection');
+      await inspectState('timeout');
+      await app.routeOptions.selectMode('Walk');
+      await pressButton(page, 'Swap start and destination');
+      await app.routeOptions.startNavigation();
+      await waitForText(page, 'Start from your location?');
+      await inspectState('distant-origin-dialog');
+    },
+  },
+  {
+    name: 'navigation',
+    async run({ app, page, inspectState }) {
+      const path = buildPath(decodePolyline((await app.startWalk()).polyline));
+      const moveTo = (offsetM: number) => app.phone.setPosition(interpolatePoint(path, offsetM));
+      await inspectState('opening');
+      await app.phone.followDrawnRoute(12);
+      await page
+        .getByTestId('guidance-banner')
+        .getByText(/^\d+ m$/)
+        .waitFor();
+      await moveTo(path.lengthM / 4);
+      await inspectState('following');
+      await pressButton(page, 'Expand steps');
+      await inspectState('steps');
+      await pressButton(page, 'Collapse steps');
+      await pressButton(page, 'Fit route');
+      await app.navigation.recenterChip.waitFor();
+      await inspectState('fit-route');
+      await page.evaluate(() => window.preview.simulator.setAccuracy(80));
+      await moveTo(path.lengthM / 3);
+      await waitForText(page, /^Weak GPS/);
+      await inspectState('weak-gps');
+      await page.evaluate(() => window.preview.simulator.setAccuracy(5));
+      await app.phone.setPosition(DESTINATION_CAFE);
+      await app.navigation.arrivedHeading.waitFor();
+      await inspectState('arrived');
+    },
+  },
+  {
+    name: 'deviation',
+    async run({ app, page, inspectState }) {
+      const { origin } = await app.startWalk();
+      await page.route('**/api/routes?*', () => {});
+      await app.clock.pause();
+      await app.sendFixes(
+        [60, 70, 80, 90].map(distanceM => computeDestination(origin, 45, distanceM)),
+      );
+      await app.clock.resume();
+      await waitForText(page, 'Rerouting…');
+      await inspectState('rerouting');
+      await waitForText(page, 'Off route');
+      await inspectState('offline');
+    },
+  },
+];
