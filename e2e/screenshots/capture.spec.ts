@@ -19,6 +19,7 @@ for (const { name, conditions, run } of TOURS) {
       await page.waitForTimeout(ANIMATION_MS);
       await page.waitForFunction(() => window.preview.getMapState()?.isIdle ?? true);
       await page.screenshot({
+        animations: 'disabled',
         path: path.join(OUTPUT_DIRECTORY, project.name, `${name}-${stateName}.png`),
       });
     }

@@ -35,17 +35,19 @@ export const NAVIGATION_TOURS: Tour[] = [
         .waitFor();
       await moveTo(path.lengthM / 4);
       await inspectState('following');
-      await pressButton(page, 'Expand steps');
-      await inspectState('steps');
-      await pressButton(page, 'Collapse steps');
+
       await pressButton(page, 'Fit route');
       await app.navigation.recenterChip.waitFor();
       await inspectState('fit-route');
-      await page.evaluate(() => window.preview.simulator.setAccuracy(80));
-      await moveTo(path.lengthM / 3);
+      await page.evaluate(
+        point => window.preview.simulator.setPosition(point, 80),
+        interpolatePoint(path, path.lengthM / 4 + 20),
+      );
       await waitForText(page, /^Weak GPS/);
       await inspectState('weak-gps');
-      await page.evaluate(() => window.preview.simulator.setAccuracy(5));
+      await moveTo(path.lengthM / 4 + 30);
+      await pressButton(page, 'Expand steps');
+      await inspectState('steps');
       await app.phone.setPosition(DESTINATION_CAFE);
       await app.navigation.arrivedHeading.waitFor();
       await inspectState('arrived');

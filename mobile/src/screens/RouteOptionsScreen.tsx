@@ -37,6 +37,7 @@ export function RouteOptionsScreen({ navigation }: RootScreenProps<'RouteOptions
       <TripMap
         routes={routes}
         selectedRouteId={selectedRoute?.id}
+        chosenRouteId={chosenRouteId}
         onSelect={setChosenRouteId}
         paddingTop={headerSize.height}
         paddingBottom={sheetHeight + footerSize.height}

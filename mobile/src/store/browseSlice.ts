@@ -35,9 +35,9 @@ export const browseSlice = createSlice({
       state.isOpeningView = false;
     },
     /** Replaces the selected place's details without moving the map. */
-    placeResolved(state, { payload }: PayloadAction<{ placeId: string; place: Place }>) {
-      if (state.selectedPlace?.id === payload.placeId) {
-        state.selectedPlace = payload.place;
+    placeResolved(state, { payload: place }: PayloadAction<Place>) {
+      if (state.selectedPlace?.id === place.id) {
+        state.selectedPlace = place;
       }
     },
     placeClosed(state) {

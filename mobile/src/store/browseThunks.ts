@@ -33,16 +33,16 @@ export function dropPin(
       source: 'search',
     };
     dispatch(placeSelected(pin));
-    const { data: address } = await dispatch(
+    const { data: nearest } = await dispatch(
       geoQueries.endpoints.reverseGeocode.initiate({ lat, lon }, { subscribe: false }),
     );
-    if (address) {
-      dispatch(
-        placeResolved({
-          placeId: id,
-          place: { ...pin, name: label ?? address.name, address: address.address },
-        }),
-      );
+    // Far from any address or street, the server has only the coordinates and no category.
+    if (nearest?.category) {
+      const fullAddress = [nearest.name, nearest.address].filter(Boolean).join(', ');
+      const details = label
+        ? { address: fullAddress }
+        : { name: nearest.name, address: nearest.address };
+      dispatch(placeResolved({ ...pin, ...details }));
     }
   };
 }

@@ -85,6 +85,7 @@ const createStyles = ({ colors, floating }: Theme) =>
       width: '100%',
       maxWidth: MAX_WIDTH_PT,
       borderRadius: radii.sheet,
+      overflow: 'hidden',
     },
     content: { gap: spacing.lg, padding: spacing.xl },
     texts: { gap: spacing.sm },

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xl,
   },
-  compact: { gap: spacing.sm, paddingVertical: spacing.sm },
+  compact: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.lg },
   texts: { alignSelf: 'stretch', gap: spacing.xs },
   text: { textAlign: 'center' },
 });

@@ -35,7 +35,7 @@ export function Notice({ icon, title, message, action }: NoticeProps) {
       </View>
       {action && (
         <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="button" color="warningText">
+          <AppText variant="label" color="warningText">
             {action.label}
           </AppText>
         </Touchable>

@@ -84,6 +84,8 @@ const createStyles = ({ colors }: Theme) =>
       left: spacing.lg,
       right: spacing.lg,
       borderRadius: radii.card,
+      borderWidth: 1,
+      borderColor: colors.outline,
       backgroundColor: colors.toast,
       boxShadow: shadows.floating,
     },

@@ -2,6 +2,7 @@ import type { LatLon } from '@northstep/core';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useStyles } from '../../hooks/useStyles';
+import { useTheme } from '../../hooks/useTheme';
 import { selectLastFix } from '../../store/guidance/locationSlice';
 import { useAppSelector } from '../../store/hooks';
 import type { Theme } from '../../styles/theme';
@@ -19,9 +20,11 @@ export function UserDot() {
 /** The blue marker: a screen-space view, so its size does not depend on the zoom. */
 export function UserMarker({ position }: { position: LatLon }) {
   const { map } = useServices();
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   return (
     <map.Marker
+      key={colors.userMarkerHalo}
       position={position}
       anchor="center"
       zIndex={MARKER_Z_INDEXES.user}

@@ -11,13 +11,21 @@ import { LastFixMarker } from '../../map/UserMarker';
 interface TripMapProps {
   routes: readonly RouteOption[];
   selectedRouteId: string | undefined;
+  /** The route that the user picked. Until then the map fits all routes. */
+  chosenRouteId: string | undefined;
   onSelect: (routeId: string) => void;
   paddingTop: number;
   paddingBottom: number;
 }
 
-/** Draws every route and fits the selected one. A tap on an alternative's line selects it. */
-export function TripMap({ routes, selectedRouteId, onSelect, ...paddingProps }: TripMapProps) {
+/** Draws every route. A tap on an alternative's line selects it. */
+export function TripMap({
+  routes,
+  selectedRouteId,
+  chosenRouteId,
+  onSelect,
+  ...paddingProps
+}: TripMapProps) {
   const { origin, destination, userPosition } = useAppSelector(selectTrip);
   const lines = useMemo(
     () => routes.map(({ id, polyline }) => ({ id, points: decodePolyline(polyline) })),
@@ -25,9 +33,10 @@ export function TripMap({ routes, selectedRouteId, onSelect, ...paddingProps }: 
   );
   const framing = useMemo(() => {
     const ends = [origin ?? userPosition, destination ?? userPosition].filter(end => end !== null);
-    const points = [...ends, ...(lines.find(line => line.id === selectedRouteId)?.points ?? [])];
+    const chosenLine = lines.find(line => line.id === chosenRouteId);
+    const points = [...ends, ...(chosenLine?.points ?? lines.flatMap(line => line.points))];
     return points.length > 0 ? { points, maxZoom: PLACE_ZOOM } : null;
-  }, [destination, lines, origin, selectedRouteId, userPosition]);
+  }, [chosenRouteId, destination, lines, origin, userPosition]);
 
   return (
     <AppMap {...paddingProps} framing={framing}>
