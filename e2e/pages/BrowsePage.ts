@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { FrameLocator, Locator, Page } from '@playwright/test';
 
 /** The Map tab with its sheets, and the Search screen. */
 export class BrowsePage {
@@ -6,7 +6,7 @@ export class BrowsePage {
   /** The rows of a result list. Each label ends with the distance. */
   readonly placeRows: Locator;
 
-  constructor(private readonly page: Page) {
+  constructor(private readonly page: Page | FrameLocator) {
     this.searchBar = page.getByRole('button', { name: /Search$/ });
     this.placeRows = page.getByRole('button', { name: /, [\d.]+ k?m$/ });
   }

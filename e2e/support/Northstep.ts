@@ -1,10 +1,12 @@
 import {
+  buildPath,
   computeDistanceM,
+  interpolatePoint,
   routeOptionSchema,
   type LatLon,
   type RouteOption,
 } from '@northstep/core';
-import { FIX_INTERVAL_MS } from '@northstep/dev/simulator/createLocationSimulator';
+import { WALKING_SPEED_MPS } from '@northstep/dev/simulator/createLocationSimulator';
 import { DESTINATION_CAFE, SAMPLE_TOWN_START } from '@northstep/dev/town/landmarks';
 import { expect, type Page } from '@playwright/test';
 import { BrowsePage } from '../pages/BrowsePage';
@@ -18,7 +20,8 @@ import { Phone } from './Phone';
 
 /** The navigation profile's minimum interval between fixes. */
 const NAVIGATION_INTERVAL_MS = 2000;
-const WALKING_SPEED_MPS = 2.5;
+/** Every fix redraws the map in software, so a walk sends fewer than a phone would. */
+const WALK_FIX_SPACING_M = 14;
 
 /** The app's screens and the flows across them that tests start from. */
 export class Northstep {
@@ -66,8 +69,11 @@ export class Northstep {
   /** Goes from Map to Route Details, and waits for the map snapshot. */
   async openWalkDetails(): Promise<RouteOption> {
     const route = await this.planWalk();
+    // In real time, a busy machine can exceed the app's 8 s timeout for the snapshot.
+    await this.clock.pause();
     await this.routeOptions.openDetails();
-    await this.routeDetails.snapshot.waitFor();
+    await this.clock.advanceUntilVisible(this.routeDetails.snapshot);
+    await this.clock.resume();
     return route;
   }
 
@@ -80,23 +86,25 @@ export class Northstep {
     return route;
   }
 
-  /** Sends each point as a fix under a paused clock, one navigation interval apart. */
-  async sendFixes(points: readonly LatLon[]): Promise<void> {
+  /** Sends each point as a fix under a paused clock. */
+  async sendFixes(points: readonly LatLon[], intervalMs = NAVIGATION_INTERVAL_MS): Promise<void> {
     for (const point of points) {
-      await this.clock.skipTime(NAVIGATION_INTERVAL_MS);
+      await this.clock.skipTime(intervalMs);
       await this.phone.setPosition(point);
     }
   }
 
-  /** Follows the drawn route in simulated time, until the app shows Arrived or the route ends. */
+  /** Walks the drawn route to its end in simulated time. */
   async walkDrawnRoute(): Promise<void> {
     await this.navigation.banner.waitFor();
-    await expect.poll(() => this.map.getDrawnRoute()).not.toHaveLength(0);
+    await this.map.waitUntilIdle();
+    const path = buildPath(await this.map.getDrawnRoute());
+    const points = Array.from(
+      { length: Math.ceil(path.lengthM / WALK_FIX_SPACING_M) },
+      (_, index) => interpolatePoint(path, (index + 1) * WALK_FIX_SPACING_M),
+    );
     await this.clock.pause();
-    await this.phone.followDrawnRoute(WALKING_SPEED_MPS);
-    while ((await this.phone.isMoving()) && (await this.navigation.banner.isVisible())) {
-      await this.clock.skipTime(FIX_INTERVAL_MS);
-    }
+    await this.sendFixes(points, (WALK_FIX_SPACING_M / WALKING_SPEED_MPS) * 1000);
     await this.clock.resume();
   }
 

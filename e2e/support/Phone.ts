@@ -72,10 +72,6 @@ export class Phone {
     return this.page.evaluate(value => window.preview.followDrawnRoute(value), speedMps);
   }
 
-  isMoving(): Promise<boolean> {
-    return this.page.evaluate(() => window.preview.simulator.getState().isMoving);
-  }
-
   getCalls(): Promise<RecordedCalls> {
     return this.page.evaluate(() => window.preview.calls.getState());
   }

@@ -18,7 +18,12 @@ function findChromium(): string {
 export function getLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
-    // MapLibre needs WebGL, and SwiftShader provides it without a GPU.
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    args: [
+      // MapLibre needs WebGL, and SwiftShader provides it without a GPU.
+      '--use-angle=swiftshader',
+      '--enable-unsafe-swiftshader',
+      // Compositing the page through SwiftShader as well takes three times the CPU time.
+      '--disable-gpu-compositing',
+    ],
   };
 }

@@ -1,3 +1,5 @@
+import { DESTINATION_CAFE } from '@northstep/dev/town/landmarks';
+import { BrowsePage } from '../pages/BrowsePage';
 import { expect, test } from '../support/fixtures';
 
 test.describe('in a desktop window', () => {
@@ -11,6 +13,22 @@ test.describe('in a desktop window', () => {
     await appFrame.getByRole('radio', { name: 'Café' }).click();
 
     await expect(appFrame.getByText('No connection')).toBeVisible();
+  });
+
+  test('the panel walks the route and shows the spoken cue', async ({ page }) => {
+    await page.goto('/');
+    const appFrame = page.frameLocator('iframe');
+    const browse = new BrowsePage(appFrame);
+    await browse.openPlace(DESTINATION_CAFE.name, DESTINATION_CAFE.name);
+    await browse.requestDirections();
+    await appFrame.getByRole('button', { name: 'Start', exact: true }).click();
+    const spokenCue = page.getByRole('definition').first();
+    await expect(spokenCue).toContainText('Walk');
+
+    await page.getByLabel('Speed').fill('20');
+    await page.getByRole('button', { name: 'Walk the route' }).click();
+
+    await expect(spokenCue).toContainText(/turn/i);
   });
 
   test('the panel denies location access', async ({ page }) => {

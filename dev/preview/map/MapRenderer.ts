@@ -106,11 +106,16 @@ export class MapRenderer {
     if (!this.map.loaded()) {
       await this.map.once('idle');
     }
-    const dataUrl = await toJpeg(this.map.getContainer(), {
+    const container = this.map.getContainer();
+    const dataUrl = await toJpeg(container, {
       pixelRatio: SNAPSHOT_PIXEL_RATIO,
       quality: 0.9,
       skipFonts: true,
     });
+    // A detached element has no computed styles, so its image has the wrong scale and no markers.
+    if (!container.isConnected) {
+      throw new Error('The map was unmounted during takeSnapshot.');
+    }
     return dataUrl.slice(dataUrl.indexOf(',') + 1);
   }
 

@@ -17,6 +17,8 @@ export function createWorkletsPlugin(): Plugin {
           babelrc: false,
           configFile: false,
           sourceMaps: true,
+          // The dev server's dependency scan passes the app's files before their types are removed.
+          parserOpts: { plugins: filename.endsWith('.js') ? [] : ['typescript', 'jsx'] },
           plugins: [['react-native-worklets/plugin', { disableSourceMaps: true }]],
         });
         return { code: result?.code ?? source, map: JSON.stringify(result?.map) };
