@@ -14,6 +14,9 @@ children AS (
 SELECT term, coalesce(place_count, 0) AS place_count, next_characters
 FROM counts FULL JOIN children USING (term);
 
+-- The empty prefix matches every place.
+UPDATE term_statistics SET place_count = (SELECT count(*) FROM places) WHERE term = '';
+
 ALTER TABLE term_statistics ADD PRIMARY KEY (term);
 ANALYZE places (id), term_statistics;
 

@@ -9,6 +9,7 @@ test.each([
   ['Draaiweg 53C', 53, '53c', 'draaiweg'],
   ['53 c Draaiweg', 53, '53c', 'draaiweg'],
   ['Ludviginkatu 2-4, Helsinki', 2, '24', 'ludviginkatu helsinki'],
+  ['148A-BS Oudegracht', 148, '148abs', 'oudegracht'],
   ['5 bis Avenue Foch', 5, '5bis', 'avenue foch'],
 ])('reads the house number of "%s"', (query, baseNumber, houseNumber, streetWords) => {
   const [addressQuery] = parseAddressQueries(query);

@@ -8,6 +8,8 @@ const TYPO_WEIGHT = 0.7;
 /** One edit turns a shorter query into too many others. */
 const MIN_QUERY_LETTER_COUNT = 4;
 const MIN_WORD_LENGTH = 3;
+/** Corrections multiply the size of the index query. */
+const MAX_CORRECTED_WORD_COUNT = 4;
 
 /**
  * Returns the words that differ from `word` by one deleted, swapped, inserted or replaced letter.
@@ -41,15 +43,25 @@ export async function addTypoCorrections(pool: Pool, tokens: Token[]): Promise<T
     return tokens;
   }
   const listTerms = (prefix: string) => [prefix, toContextTerm(prefix)];
-  const prefixes = tokens.filter(isCorrectable).flatMap(({ word }) => ['', ...listPrefixes(word)]);
+  const correctableTokens = tokens.filter(isCorrectable);
+  const prefixes = correctableTokens.flatMap(({ word }) => ['', ...listPrefixes(word)]);
   const statistics = await readTermStatistics(pool, prefixes.flatMap(listTerms));
   const listNextLetters = (prefix: string) =>
     listTerms(prefix)
       .flatMap(term => statistics.get(term)?.nextCharacters ?? [])
       .filter(isAlphabetic);
 
+  // A word that occurs nowhere is the typo. If every word occurs, any one of them may be.
+  const unknownTokens = correctableTokens.filter(
+    ({ word }) => !listTerms(word).some(term => statistics.has(term)),
+  );
+  const suspectTokens = (unknownTokens.length > 0 ? unknownTokens : correctableTokens).slice(
+    0,
+    MAX_CORRECTED_WORD_COUNT,
+  );
+
   return tokens.map(token => {
-    const edits = isCorrectable(token) ? listEdits(token.word, listNextLetters) : [];
+    const edits = suspectTokens.includes(token) ? listEdits(token.word, listNextLetters) : [];
     const corrections = edits.map(edit => ({ text: toNameTerm(edit), weight: TYPO_WEIGHT }));
     return { ...token, spellings: [...token.spellings, ...corrections] };
   });

@@ -1,5 +1,5 @@
 import type { LatLon } from '@northstep/core';
-import { listCellTerms } from './gridCells';
+import { listCellTerms, REGION_LEVEL } from './gridCells';
 import { normalizeText, splitWords } from './splitWords';
 import { CATEGORY_SYNONYMS } from './vocabulary';
 
@@ -7,10 +7,13 @@ import { CATEGORY_SYNONYMS } from './vocabulary';
 const MAX_TERM_LENGTH = 20;
 /** Below this length, a query matches a category word only in full: "ba" does not list every bank. */
 const MIN_KEYWORD_PREFIX_LENGTH = 4;
-/** Places of at least this prominence are candidates at any distance. */
+/** Stations, villages and well-known sights reach this prominence. */
 const MIN_LANDMARK_PROMINENCE = 0.5;
+/** Cities, towns and airports reach this prominence. */
+const MIN_MAJOR_PLACE_PROMINENCE = 0.8;
 
 export const LANDMARK_TERM = '#landmark';
+export const MAJOR_PLACE_TERM = '#major';
 export const STREET_TERM = '#street';
 
 /** How ä, ö, ü, å and ø are spelled on a keyboard that lacks them. */
@@ -45,6 +48,10 @@ export function toNameTerm(word: string): string {
 
 export function toContextTerm(word: string): string {
   return `@${toNameTerm(word)}`;
+}
+
+export function toLandmarkCellTerm(cellTerm: string): string {
+  return LANDMARK_TERM + cellTerm;
 }
 
 export function toFullNameTerm(words: string[]): string {
@@ -89,12 +96,15 @@ export function buildIndexEntry(document: PlaceDocument): SearchText & { terms: 
   );
   const keywordWords = keywords.flatMap(keyword => keyword.split(' '));
   const contextWords = deduplicate([address, branch, ...postcodes].flatMap(splitWords));
+  const cellTerms = listCellTerms(document);
+  const landmarkTerms = [LANDMARK_TERM, toLandmarkCellTerm(cellTerms[REGION_LEVEL]!)];
   const terms = deduplicate([
     ...names.flatMap(listNameTerms),
     ...keywordWords.flatMap(listKeywordTerms),
     ...[...contextWords, ...keywordWords].flatMap(listPrefixes).map(toContextTerm),
-    ...listCellTerms(document),
-    ...(prominence >= MIN_LANDMARK_PROMINENCE ? [LANDMARK_TERM] : []),
+    ...cellTerms,
+    ...(prominence >= MIN_LANDMARK_PROMINENCE ? landmarkTerms : []),
+    ...(prominence >= MIN_MAJOR_PLACE_PROMINENCE ? [MAJOR_PLACE_TERM] : []),
     ...(isStreet ? [STREET_TERM] : []),
   ]).filter(term => term !== '');
   return { names, keywords, context: contextWords.join(' '), terms };

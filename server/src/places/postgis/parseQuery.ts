@@ -9,9 +9,9 @@ const MAX_OMITTED_PART_COUNT = 2;
 /** Shorter joins would match by accident: "C&A" must not find every café. */
 const MIN_JOINED_LENGTH = 5;
 
-/** "12", "53c", "53 c", "12-14", "5 bis" or "7a-2". The first group is the base number. */
+/** "12", "53c", "53 c", "12-14", "5 bis", "7a-2" or "148a-bs". The first group is the base number. */
 const HOUSE_NUMBER_PATTERN =
-  /(?<!\d)(\d{1,6})(?!\d)(?:[-/]\d+)?(?:[ -]?\p{L}{1,3}(?!\p{L}))?(?:[-/]?\d+)?/gu;
+  /(?<!\d)(\d{1,6})(?!\d)(?:[-/]\d+)?(?:[ -]?\p{L}{1,3}(?!\p{L}))?(?:[-/]?\d+|[-/]\p{L}{1,3}(?!\p{L}))?/gu;
 
 export interface Spelling {
   text: string;

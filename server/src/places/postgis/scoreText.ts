@@ -6,7 +6,7 @@ const QUALITIES = {
   name: { wholeWord: 1, prefix: 0.8 },
   /** The spelling runs on from one word of the name into the next. */
   joinedName: { wholeWord: 1, prefix: 0.7 },
-  keywords: { wholeWord: 0.9, prefix: 0.6 },
+  keywords: { wholeWord: 0.9, prefix: 0.75 },
   context: { wholeWord: 0.7, prefix: 0.5 },
 };
 

@@ -6,7 +6,8 @@ import { findCandidates } from './findCandidates';
 import { listRelaxedQueries, parseAddressQueries, tokenizeQuery, type Token } from './parseQuery';
 import { rankCandidates, scoreCandidates, type ScoredCandidate } from './rankCandidates';
 
-/** With a match as typed within this distance, the query is taken to have no typo. */
+/** With a match this good and this near, the query is taken to have no typo. */
+const MIN_GOOD_TEXT_SCORE = 0.75;
 const LOCAL_MATCH_RADIUS_M = 25_000;
 /** Applies to a street that stands in for a house number that the data lacks. */
 const MISSING_NUMBER_PENALTY = 0.5;
@@ -48,7 +49,11 @@ async function matchQuery(context: SearchContext, query: string): Promise<Scored
 async function matchWithTypos(pool: Pool, query: string, near: LatLon | null) {
   const tokenizeAsTyped = async (text: string) => tokenizeQuery(text);
   const matches = await matchQuery({ pool, near, tokenize: tokenizeAsTyped }, query);
-  if (matches.some(match => match.distanceM <= LOCAL_MATCH_RADIUS_M)) {
+  if (
+    matches.some(
+      match => match.textScore >= MIN_GOOD_TEXT_SCORE && match.distanceM <= LOCAL_MATCH_RADIUS_M,
+    )
+  ) {
     return matches;
   }
   const tokenizeWithTypos = (text: string) => addTypoCorrections(pool, tokenizeQuery(text));
