@@ -24,7 +24,7 @@ function listClippedTexts(page: Page) {
     elements
       .filter(element => {
         const box = element.getBoundingClientRect();
-        const frame = (element.closest('li') ?? document.body).getBoundingClientRect();
+        const frame = element.closest('li, main').getBoundingClientRect();
         const halfLinePx = parseFloat(getComputedStyle(element).fontSize) / 2;
         return (
           element.scrollHeight > element.clientHeight + halfLinePx ||

@@ -108,6 +108,19 @@ describe('the snapshot', () => {
     expect(screen.queryByRole('progressbar')).toBeNull();
   });
 
+  test('is ignored when it arrives after the timeout', async () => {
+    const services = createTestServices();
+    services.map.handle.takeSnapshot.mockImplementation(
+      () => new Promise(resolve => setTimeout(resolve, SNAPSHOT_TIMEOUT_MS, MAP_SNAPSHOT)),
+    );
+    await openPlannedRoute(services);
+
+    await advanceTime(SNAPSHOT_TIMEOUT_MS);
+    await advanceTime(1000);
+
+    expect(screen.getByRole('img', { name: 'Outline of the route' })).toBeOnTheScreen();
+  });
+
   test('is the outline when the stored file is missing', async () => {
     const services = createServicesWithRoutes(['Commute']);
     services.documentFiles.clear();

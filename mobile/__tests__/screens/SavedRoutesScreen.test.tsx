@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices } from '../support/createTestServices';
-import { pressControl } from '../support/renderApp';
+import { advanceTime, pressControl } from '../support/renderApp';
 import { closeApp, createServicesWithRoutes, renderSavedRoutes } from './savedRouteSupport';
 
 jest.useFakeTimers();
@@ -47,7 +47,8 @@ describe('deleting', () => {
     const { services } = await renderSavedRoutes(createServicesWithRoutes(['Commute', 'Park']));
 
     swipeAndActivateDelete('Commute');
-    await pressControl('Delete');
+    fireEvent.press(screen.getByLabelText('Delete'));
+    await advanceTime();
     expect(queryCard('Commute')).toBeNull();
     await renderSavedRoutes(closeApp(services));
 

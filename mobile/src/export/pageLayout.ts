@@ -14,7 +14,8 @@ export const PAGE_METRICS_PT = {
   brandHeight: 18,
   brandFontSize: 14,
   titleHeight: 34,
-  subtitleHeight: 30,
+  titleGap: 3,
+  subtitleHeight: 29,
   factHeight: 46,
   factGap: 6,
   factLabelFontSize: 11,
@@ -77,8 +78,10 @@ function listPageRows(steps: PageStep[]): PageRow[] {
 
 /** Returns the height that remains for the rows when every other section has its largest height. */
 function computeStepsHeightPt(overviewHeightPt: number): number {
-  const { margin, gap, brandHeight, titleHeight, subtitleHeight, creditHeight } = PAGE_METRICS_PT;
-  const fixedHeightPt = 2 * margin + brandHeight + titleHeight + subtitleHeight + creditHeight;
+  const { margin, gap, brandHeight, titleHeight, titleGap, subtitleHeight, creditHeight } =
+    PAGE_METRICS_PT;
+  const fixedHeightPt =
+    2 * margin + brandHeight + titleHeight + titleGap + subtitleHeight + creditHeight;
   return A4_SIZE_PT.height - fixedHeightPt - overviewHeightPt - (SECTION_COUNT - 1) * gap;
 }
 

@@ -7,7 +7,10 @@ function renderTextFit({ fontSize, lineHeight, maxLineCount }: TextFit): string 
     display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: ${maxLineCount};`;
 }
 
-/** The body ends above the bottom margin, so a printer's rounding cannot start a second page. */
+/**
+ * `main` ends inside the bottom margin, so a printer's rounding cannot start a second page. On `body`,
+ * `overflow` would apply to the viewport, which iOS must widen to the page before it scales it.
+ */
 export function renderPageCss(layout: PageLayout, headingFontBase64: string): string {
   const { row, mapSize, isCompact } = layout;
   return `
@@ -16,7 +19,7 @@ export function renderPageCss(layout: PageLayout, headingFontBase64: string): st
   * { box-sizing: border-box; margin: 0; padding: 0; min-width: 0; }
   html { background: ${colors.background}; -webkit-text-size-adjust: none;
     -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-  body { display: grid; align-content: start; gap: ${metrics.gap}pt; overflow: hidden;
+  main { display: grid; align-content: start; gap: ${metrics.gap}pt; overflow: hidden;
     width: ${A4_SIZE_PT.width}pt; height: ${A4_SIZE_PT.height - metrics.margin / 2}pt;
     padding: ${metrics.margin}pt ${metrics.margin}pt 0; color: ${colors.text};
     font-family: -apple-system, Roboto, sans-serif; overflow-wrap: break-word; }
@@ -29,7 +32,7 @@ export function renderPageCss(layout: PageLayout, headingFontBase64: string): st
   .brand { flex: 1; font-size: ${metrics.brandFontSize}pt; }
   time, dt { font-size: ${metrics.factLabelFontSize}pt; }
   h1 { ${renderTextFit(layout.title)} }
-  .subtitle { ${renderTextFit(layout.subtitle)} }
+  .subtitle { margin-top: ${metrics.titleGap}pt; ${renderTextFit(layout.subtitle)} }
   .overview { display: flex; flex-direction: ${isCompact ? 'row' : 'column'};
     gap: ${metrics.factGap}pt; }
   .map { flex: none; width: ${mapSize.width}pt; height: ${mapSize.height}pt;

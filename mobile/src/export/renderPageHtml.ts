@@ -51,7 +51,7 @@ export function renderPageHtml(page: RoutePage, headingFontBase64: string): stri
   <title>${title}</title>
   <style>${renderPageCss(layout, headingFontBase64)}</style>
 </head>
-<body>
+<body><main>
   <header>
     ${renderIcon(LOGO_PATH, PAGE_METRICS_PT.brandHeight)}
     <span class="brand">Northstep</span>
@@ -61,6 +61,6 @@ export function renderPageHtml(page: RoutePage, headingFontBase64: string): stri
   <div class="overview">${renderMap(page)}<dl>${facts.join('')}</dl></div>
   <div class="steps">${columns.join('')}</div>
   <footer>${page.credit}</footer>
-</body>
+</main></body>
 </html>`;
 }

@@ -25,9 +25,13 @@ const ENTRIES = [
   {
     icon: Heart,
     title: 'Credits',
-    text:
-      'Routes and places © OpenStreetMap contributors, under the Open Database Licence. Map © Google. ' +
-      'Routing by Valhalla. Comfortaa typeface under the SIL Open Font Licence. Icons by Lucide.',
+    text: [
+      'Routes and places ©\u00a0OpenStreetMap contributors, Open Database Licence',
+      'Map ©\u00a0Google',
+      'Routing by Valhalla',
+      'Comfortaa font, SIL Open Font Licence',
+      'Icons by Lucide',
+    ].join('\n'),
   },
   { icon: Navigation2, title: 'Northstep', text: `Version ${version}` },
 ];

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
+import { lightPalette } from '../../styles/palettes';
 import type { Theme } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -35,7 +36,7 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
         </AppText>
       </View>
       <View style={[styles.track, isOn && styles.onTrack]}>
-        <View style={styles.thumb}>
+        <View style={[styles.thumb, isOn && styles.onThumb]}>
           {isOn && <Icon icon={Check} color="primary" size={spacing.lg} />}
         </View>
       </View>
@@ -66,6 +67,7 @@ const createStyles = ({ colors }: Theme) =>
       width: THUMB_DIAMETER_PT,
       height: THUMB_DIAMETER_PT,
       borderRadius: THUMB_DIAMETER_PT / 2,
-      backgroundColor: colors.onPrimary,
+      backgroundColor: lightPalette.card,
     },
+    onThumb: { backgroundColor: colors.onPrimary },
   });

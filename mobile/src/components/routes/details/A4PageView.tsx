@@ -127,7 +127,7 @@ const createStyles = ({ row, mapSize, isCompact }: PageLayout) =>
     },
     label: { color: colors.secondaryText, fontSize: metrics.factLabelFontSize },
     title: { fontFamily: HEADING_FONT_FAMILY },
-    subtitle: { color: colors.secondaryText },
+    subtitle: { marginTop: metrics.titleGap, color: colors.secondaryText },
     overview: { flexDirection: isCompact ? 'row' : 'column', gap: metrics.factGap },
     map: { ...mapSize, borderRadius: metrics.radius },
     facts: { flexGrow: 1, flexDirection: isCompact ? 'column' : 'row', gap: metrics.factGap },

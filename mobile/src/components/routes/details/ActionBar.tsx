@@ -5,6 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccessibility } from '../../../hooks/useAccessibility';
 import { useStyles } from '../../../hooks/useStyles';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsRouteStored } from '../../../store/savedRoutesThunks';
@@ -17,6 +18,8 @@ import type { RouteAction } from './useRouteActions';
 
 /** Below this window width, divided by the text scale, three buttons with icons need two rows. */
 const MIN_WIDTH_FOR_ICONS_PT = 370;
+/** Without this basis, the caption of a disabled Start would set its width and wrap the row. */
+const MIN_START_WIDTH_PT = 110;
 
 interface ActionBarProps {
   route: RouteOption;
@@ -29,7 +32,8 @@ interface ActionBarProps {
 export function ActionBar({ route, hasStartButton, busyActions, onAction }: ActionBarProps) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const { fontScale } = useAccessibility();
   const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS_PT;
   const isStored = useAppSelector(state => selectIsRouteStored(state, route));
   const saveIcon = isStored ? BookmarkCheck : Bookmark;
@@ -44,7 +48,10 @@ export function ActionBar({ route, hasStartButton, busyActions, onAction }: Acti
     <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
       <ButtonRow>
         {hasStartButton ? (
-          <StartButton route={route} style={styles.start} />
+          <StartButton
+            route={route}
+            style={[styles.start, { flexBasis: MIN_START_WIDTH_PT * fontScale }]}
+          />
         ) : (
           <Button
             label={isStored ? 'Saved' : 'Save Route'}

@@ -9,6 +9,7 @@ import { computeFittedCamera } from '../../../utils/mapCamera';
 import { DestinationMarker, OriginMarker } from '../../map/RouteEndMarkers';
 import { RouteLine } from '../../map/RouteLine';
 
+/** Applies to loading the tiles, and again to the capture. */
 export const SNAPSHOT_TIMEOUT_MS = 8000;
 
 /** The map reports its tiles, but not the markers, which it rasterizes after their layout. */
@@ -39,16 +40,24 @@ export function SnapshotMap({ route, onFinished }: SnapshotMapProps) {
   useEffect(() => {
     const timer = setTimeout(() => onFinished(null), SNAPSHOT_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [onFinished]);
+  }, [hasTiles, onFinished]);
 
   useEffect(() => {
     if (!hasTiles) {
       return undefined;
     }
-    const timer = setTimeout(() => {
-      mapRef.current?.takeSnapshot().then(onFinished, () => onFinished(null));
+    let isCancelled = false;
+    const timer = setTimeout(async () => {
+      const snapshot = await mapRef.current?.takeSnapshot().catch(() => null);
+      // A map that was unmounted during the capture may return a partial image.
+      if (!isCancelled) {
+        onFinished(snapshot ?? null);
+      }
     }, OVERLAY_DELAY_MS);
-    return () => clearTimeout(timer);
+    return () => {
+      isCancelled = true;
+      clearTimeout(timer);
+    };
   }, [hasTiles, onFinished]);
 
   return (

@@ -55,6 +55,7 @@ export const SavedRouteRow = memo(function SavedRouteRowComponent({
       overshootRight={false}
       renderRightActions={renderDeleteAction}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillOpen={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
       containerStyle={[styles.container, isSwiped && styles.swipedContainer]}
     >
