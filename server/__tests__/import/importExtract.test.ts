@@ -1,6 +1,6 @@
 import { execFile, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -276,6 +276,15 @@ describe('the import command exits with code 1 and one message for', () => {
 
   test('a missing osmium', async () => {
     await expectFailure([await writeCafeExtract('Old')], 'Install osmium-tool', {
+      PATH: extractDirectory,
+    });
+  });
+
+  test('a missing Python', async () => {
+    const osmiumPath = execFileSync('which', ['osmium'], { encoding: 'utf8' }).trim();
+    await symlink(osmiumPath, join(extractDirectory, 'osmium'));
+
+    await expectFailure([await writeCafeExtract('Old')], 'Install Python 3', {
       PATH: extractDirectory,
     });
   });

@@ -68,8 +68,8 @@ SELECT
       'museum', 'attraction', 'hospital', 'university', 'mall', 'stadium', 'zoo', 'theatre', 'park',
       'square', 'castle', 'townhall', 'ferry_terminal', 'bus_station', 'quarter', 'neighbourhood'
     ) THEN 0.4
-    -- These often carry the name of the shop or the bank that they belong to.
-    WHEN category IN ('atm', 'parking', 'parking_entrance', 'vending_machine') THEN 0
+    -- These often carry the name of the place that they belong to.
+    WHEN category IN ('parking', 'parking_entrance', 'vending_machine') THEN 0
     WHEN category IN ('bus_stop', 'tram_stop') THEN 0.1
     WHEN tags ?| ARRAY['amenity', 'shop', 'tourism', 'healthcare', 'leisure', 'office', 'craft', 'historic'] THEN 0.2
     ELSE 0

@@ -3,6 +3,7 @@ import type { Client } from 'pg';
 import type { Dataset } from '../db/dataset';
 import { STAGING_SCHEMA } from '../db/schemas';
 import { buildSearchIndex } from './buildSearchIndex';
+import { checkRequiredPrograms } from './checkRequiredPrograms';
 import { copyFeatures } from './copyFeatures';
 import { createDatasetId, publishDataset, removeUnusedDatasets } from './datasetLifecycle';
 import { openImportSession } from './importSession';
@@ -81,6 +82,7 @@ export async function importExtract(options: ImportOptions): Promise<Dataset> {
   const { databaseUrl, dataDirectory } = options;
   // osmium reads a path that starts with "-" as an option, and one that starts with "http:" as a URL.
   const extractPath = path.resolve(options.extractPath);
+  await checkRequiredPrograms();
   const client = await openImportSession(databaseUrl);
   try {
     await removeUnusedDatasets(client, dataDirectory);

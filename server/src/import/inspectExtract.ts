@@ -1,7 +1,6 @@
-import { execFile } from 'node:child_process';
 import { stat } from 'node:fs/promises';
-import { promisify } from 'node:util';
 import type { Bounds } from '@northstep/core';
+import { runProgram } from './tiles/runProgram';
 
 type Box = [west: number, south: number, east: number, north: number];
 
@@ -18,15 +17,10 @@ interface FileInfo {
 
 async function readFileInfo(extractPath: string): Promise<FileInfo> {
   const options = ['--extended', '--json', '--no-crc', '--no-progress'];
-  const { stdout } = await promisify(execFile)('osmium', [
-    'fileinfo',
-    ...options,
-    extractPath,
-  ]).catch(error => {
+  const stdout = await runProgram('osmium', ['fileinfo', ...options, extractPath]).catch(error => {
+    const reason = error.stderr.trim().replaceAll('\n', ' ');
     throw new Error(
-      error.code === 'ENOENT'
-        ? 'The osmium command was not found on PATH. Install osmium-tool.'
-        : `${extractPath} is empty, truncated or not an OpenStreetMap extract (.osm.pbf or .osm): ${error.stderr.trim().replaceAll('\n', ' ')}`,
+      `${extractPath} is empty, truncated or not an OpenStreetMap extract (.osm.pbf or .osm): ${reason}`,
     );
   });
   return JSON.parse(stdout);
