@@ -8,11 +8,11 @@ import {
 } from '@northstep/core';
 import type { Pool } from 'pg';
 import type { PlaceSource } from '../places/PlaceSource';
-import { connectOrigin, findDirectRoute } from './connectOrigin';
+import { connectEntrance, connectOrigin, findDirectRoute } from './connectEndpoints';
 import { findEntrance } from './findEntrance';
 import { findSteeredRoutes } from './findSteeredRoutes';
 import type { RoutePlanner } from './RoutePlanner';
-import { findViaStreet, selectDistinctRoutes } from './selectAlternatives';
+import { applyPreferences, findViaStreet, selectDistinctRoutes } from './selectAlternatives';
 import { measureSteps } from './steps/measureSteps';
 import { planArrival } from './steps/planArrival';
 import { planPathSteps } from './steps/planPathSteps';
@@ -49,19 +49,6 @@ function describeWithEngineSteps(route: EngineRoute, destination: LatLon): Direc
   return summarizeDirections(route, measureSteps(route, plannedSteps));
 }
 
-/** The engine's first route is the one that best meets the request's preferences. */
-function applyPreferences(all: Directions[], { mode, avoidStairs, preferLit }: RouteRequest) {
-  if (mode !== 'walk') {
-    return all;
-  }
-  const stepFree = all.filter(directions => !directions.hasStairs);
-  const candidates = avoidStairs && stepFree.length > 0 ? stepFree : all;
-  // A faster alternative would be listed first, although the engine found it darker.
-  return candidates.filter(
-    ({ durationSec }) => !preferLit || durationSec >= candidates[0]!.durationSec,
-  );
-}
-
 export async function createRoutePlanner({
   pool,
   placeSource,
@@ -81,7 +68,9 @@ export async function createRoutePlanner({
     if (directRoute) {
       return [describeWithEngineSteps(directRoute, to)];
     }
-    const routes = selectDistinctRoutes(engineRoutes).map(route => connectOrigin(route, from));
+    const routes = selectDistinctRoutes(engineRoutes)
+      .map(route => connectOrigin(route, from))
+      .map(route => (entrance && mode === 'walk' ? connectEntrance(route, entrance) : route));
     if (mode === 'car') {
       return routes.map(route => describeWithEngineSteps(route, to));
     }

@@ -4,6 +4,8 @@ import {
   projectOntoSegment,
   type LatLon,
   type Path,
+  type RouteOption,
+  type RouteRequest,
   type Step,
 } from '@northstep/core';
 import type { EngineRoute } from './valhalla/EngineRoute';
@@ -43,6 +45,22 @@ export function selectDistinctRoutes(routes: readonly EngineRoute[]): EngineRout
     }
   }
   return selected;
+}
+
+/** Drops the alternatives that defeat a walker's preference. The first option meets it best. */
+export function applyPreferences<Option extends Pick<RouteOption, 'durationSec' | 'hasStairs'>>(
+  options: readonly Option[],
+  { mode, avoidStairs, preferLit }: Pick<RouteRequest, 'mode' | 'avoidStairs' | 'preferLit'>,
+): readonly Option[] {
+  if (mode !== 'walk') {
+    return options;
+  }
+  const stepFreeOptions = options.filter(option => !option.hasStairs);
+  const candidates = avoidStairs && stepFreeOptions.length > 0 ? stepFreeOptions : options;
+  // A faster alternative would be listed first, although the engine found it darker.
+  return candidates.filter(
+    ({ durationSec }) => !preferLit || durationSec >= candidates[0]!.durationSec,
+  );
 }
 
 function sumDistanceM(steps: readonly Step[], streetName: string): number {

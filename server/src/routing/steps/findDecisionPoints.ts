@@ -11,6 +11,8 @@ export const MIN_STEP_LENGTH_M = 15;
 const MAX_CORNER_GROUP_LENGTH_M = 24;
 /** A fork or a name change this near to another decision point is part of it. */
 const MIN_MINOR_POINT_GAP_M = 20;
+/** The curve out of a roundabout belongs to the roundabout's instruction. */
+const ROUNDABOUT_EXIT_LENGTH_M = 10;
 
 /** A stretch of the route at which the traveller may need an instruction. */
 export interface DecisionPoint extends Interval {
@@ -53,10 +55,11 @@ const hasSeparateExit = (facility: Facility) =>
 
 /** A facility's instruction covers the turn into it and, when it is short, the turn after it. */
 function createFacilityPoint(facility: Facility, corners: readonly Corner[]): DecisionPoint {
+  const exitReachM = facility.kind === 'roundabout' ? ROUNDABOUT_EXIT_LENGTH_M : 0;
   const ownCorners = corners.filter(
     ({ offsetM }) =>
       offsetM > facility.startM - MIN_STEP_LENGTH_M &&
-      offsetM < Math.max(facility.startM + MIN_STEP_LENGTH_M, facility.endM),
+      offsetM < Math.max(facility.startM + MIN_STEP_LENGTH_M, facility.endM + exitReachM),
   );
   const offsetsM = [facility.startM, facility.endM, ...ownCorners.map(corner => corner.offsetM)];
   return {

@@ -1,28 +1,13 @@
 import { getCompassDirection, type Maneuver } from '@northstep/core';
 import type { Structure } from '../surroundings/MapFeature';
 import type { Action } from './Action';
+import type { Wording } from './chooseWordings';
 import { isWayLabel, type Label } from './describeSegments';
 import { getSide } from './findForkSide';
 
 export const MIN_FULL_TURN_DEG = 50;
 export const MIN_SHARP_TURN_DEG = 130;
 export const MIN_U_TURN_DEG = 170;
-
-/** What an instruction can say about the way that follows its action. */
-export interface Wording {
-  departureVerb: string;
-  label: Label | null;
-  /** Whether the previous step has the same label. */
-  isSameLabel: boolean;
-  /** A landmark at the start of the step. */
-  landmarkName: string | null;
-  /** What the step leads to. */
-  towardName: string | null;
-  /** The structure that the step goes over or through. */
-  structure: Structure | null;
-  /** Whether the step starts inside `structure`, which the previous step has mentioned. */
-  isInsideStructure: boolean;
-}
 
 /** Whether the traveller changes onto a way or is already on it. */
 type Motion = 'join' | 'follow';
@@ -92,11 +77,12 @@ function formatCrossing(
   { crossing: { streetName }, entrySide, exitSide, isWholeStep }: Action & { type: 'cross' },
   wording: Wording,
 ): Phrase {
-  if (isWholeStep) {
-    return ['cross', joinWords(`Cross ${streetName}`, entrySide && `on your ${entrySide}`)];
+  const isAlongCrossedStreet = wording.label?.name === streetName;
+  if (isWholeStep || (isAlongCrossedStreet && entrySide && !exitSide)) {
+    const ending = !isWholeStep && 'and continue';
+    return ['cross', joinWords(`Cross ${streetName}`, entrySide && `on your ${entrySide}`, ending)];
   }
-  const formatRest = (motion: Motion) =>
-    wording.label?.name !== streetName && formatWay(wording, motion);
+  const formatRest = (motion: Motion) => !isAlongCrossedStreet && formatWay(wording, motion);
   if (entrySide && !exitSide) {
     return [
       entrySide,
@@ -104,7 +90,7 @@ function formatCrossing(
     ];
   }
   // "Continue" gives no direction to a traveller who has only now reached the street.
-  const isJoiningCrossedStreet = wording.label?.name === streetName && !wording.isSameLabel;
+  const isJoiningCrossedStreet = isAlongCrossedStreet && !wording.isSameLabel;
   if (entrySide && exitSide && entrySide !== exitSide && isJoiningCrossedStreet) {
     return [entrySide, `Turn ${entrySide}, cross ${streetName}, then turn ${exitSide}`];
   }
@@ -130,8 +116,8 @@ function formatFacility(
   return [kind, joinWords(text, isNewWay && `and continue ${formatWay(wording, 'follow')}`)];
 }
 
-function formatAction(action: Action, wording: Wording): Phrase {
-  const { departureVerb, label, isSameLabel, towardName } = wording;
+function formatAction(action: Action, wording: Wording, departureVerb: string): Phrase {
+  const { label, isSameLabel, towardName } = wording;
   const addWay = (text: string, motion: Motion = 'join') =>
     joinWords(text, formatWay(wording, motion));
   switch (action.type) {
@@ -143,7 +129,7 @@ function formatAction(action: Action, wording: Wording): Phrase {
     case 'connect':
       return [
         'depart',
-        `${departureVerb} ${getCompassDirection(action.bearingDeg)} to ${towardName ?? 'the path'}`,
+        `Walk ${getCompassDirection(action.bearingDeg)} to ${towardName ?? 'the path'}`,
       ];
     case 'continue': {
       const motion = label?.relation === 'on' && !isSameLabel ? 'join' : 'follow';
@@ -172,7 +158,7 @@ function formatAction(action: Action, wording: Wording): Phrase {
   }
 }
 
-export function formatInstruction(action: Action, wording: Wording) {
-  const [maneuver, text] = formatAction(action, wording);
+export function formatInstruction(action: Action, wording: Wording, departureVerb: string) {
+  const [maneuver, text] = formatAction(action, wording, departureVerb);
   return { maneuver, instruction: text + formatStructureSuffix(wording) };
 }

@@ -13,6 +13,9 @@ import type { EngineRoute, EngineStep } from './valhalla/EngineRoute';
 export const MIN_CONNECTOR_LENGTH_M = 25;
 /** Points this close together are the same place, even on a one-way street. */
 export const MAX_SAME_PLACE_DISTANCE_M = 10;
+/** A longer straight line to an entrance may run through a fence or a wall. */
+export const MAX_ENTRANCE_APPROACH_M = 30;
+const MIN_ENTRANCE_APPROACH_M = 2;
 const WALKING_SPEED_M_PER_SEC = 1.4;
 
 /** Step coordinates must equal the vertices that a client decodes. */
@@ -44,6 +47,21 @@ export function connectOrigin(route: EngineRoute, origin: LatLon): EngineRoute {
     steps: [connector, ...route.steps.map(shiftVertex)],
     junctions: route.junctions.map(shiftVertex),
     hasConnector: true,
+  };
+}
+
+/** Ends the route at `entrance` when no mapped path leads all the way to it. */
+export function connectEntrance(route: EngineRoute, entrance: LatLon): EngineRoute {
+  const distanceM = computeDistanceM(route.path.points.at(-1)!, entrance);
+  if (distanceM < MIN_ENTRANCE_APPROACH_M || distanceM > MAX_ENTRANCE_APPROACH_M) {
+    return route;
+  }
+  const lastStep = route.steps.at(-1)!;
+  const durationSec = lastStep.durationSec + distanceM / WALKING_SPEED_M_PER_SEC;
+  return {
+    ...route,
+    path: buildPath([...route.path.points, roundToPolylinePrecision(entrance)]),
+    steps: route.steps.with(-1, { ...lastStep, durationSec }),
   };
 }
 
