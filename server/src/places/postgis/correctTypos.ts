@@ -8,6 +8,7 @@ const TYPO_WEIGHT = 0.7;
 /** One edit turns a shorter query into too many others. */
 const MIN_QUERY_LETTER_COUNT = 4;
 const MIN_WORD_LENGTH = 3;
+const MIN_KNOWN_WORD_LENGTH = 4;
 /** Corrections multiply the size of the index query. */
 const MAX_CORRECTED_WORD_COUNT = 4;
 
@@ -51,14 +52,15 @@ export async function addTypoCorrections(pool: Pool, tokens: Token[]): Promise<T
       .flatMap(term => statistics.get(term)?.nextCharacters ?? [])
       .filter(isAlphabetic);
 
-  // A word that occurs nowhere is the typo. If every word occurs, any one of them may be.
+  // A word that occurs nowhere is the typo. If every word occurs, any longer one may be.
   const unknownTokens = correctableTokens.filter(
     ({ word }) => !listTerms(word).some(term => statistics.has(term)),
   );
-  const suspectTokens = (unknownTokens.length > 0 ? unknownTokens : correctableTokens).slice(
-    0,
-    MAX_CORRECTED_WORD_COUNT,
-  );
+  const suspectTokens = (
+    unknownTokens.length > 0
+      ? unknownTokens
+      : correctableTokens.filter(({ word }) => word.length >= MIN_KNOWN_WORD_LENGTH)
+  ).slice(0, MAX_CORRECTED_WORD_COUNT);
 
   return tokens.map(token => {
     const edits = suspectTokens.includes(token) ? listEdits(token.word, listNextLetters) : [];
