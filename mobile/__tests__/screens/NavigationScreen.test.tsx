@@ -127,9 +127,7 @@ describe('off route', () => {
 
     await walk(services, [-200, 100], [-200, 112]);
 
-    expect(getBannerLabel()).toBe(
-      'Off route, The route is 200 m east, No connection. Trying again soon.',
-    );
+    expect(getBannerLabel()).toBe('Off route, The route is 200 m east, No connection');
   });
 
   test('a refused reroute has its own message', async () => {
@@ -150,7 +148,7 @@ describe('the bottom bar', () => {
     await sendFix(services, [0, 170]);
 
     expect(screen.getByText('4 min')).toBeOnTheScreen();
-    expect(screen.getByText(`330 m · arrive ${arrivalText}`)).toBeOnTheScreen();
+    expect(screen.getByText(`330 m arrive ${arrivalText}`)).toBeOnTheScreen();
   });
 
   test('moves the arrival time on while the user stands still', async () => {
@@ -181,6 +179,15 @@ describe('the bottom bar', () => {
     expect(selectNavSession(store.getState()).state).toBe('idle');
     expect(screen.getByRole('button', { name: /^Where to/ })).toBeOnTheScreen();
   });
+});
+
+test('large text keeps the instruction and a labelled Stop button', async () => {
+  const { services } = await startNavigation();
+
+  await emitEvent(services.events.accessibility, { fontScale: 2 });
+
+  expect(screen.getByTestId('guidance-banner')).toHaveTextContent(/Walk north on Harbour Road/);
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
 });
 
 test('the mute button switches spoken directions off', async () => {

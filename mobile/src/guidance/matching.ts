@@ -34,6 +34,9 @@ interface Prediction {
   elapsedSec: number;
 }
 
+/** Smoothing keeps the offset of a fix this precise within the fix's accuracy. */
+export const PRECISE_ACCURACY_M = 10;
+
 /** A route normally starts where the user is, but a reroute or a resumed trip may start behind them. */
 const INITIAL_DEVIATION_M = 50;
 /** A sidewalk can lie this far from the mapped line, however accurate the fix is. */
@@ -146,7 +149,9 @@ export function matchFix(
   }
 
   const gain = prediction.varianceM2 / errorVarianceM2;
-  const offsetM = clamp(prediction.offsetM + gain * errorM, 0, route.path.lengthM);
+  const maxLagM = fix.accuracyM <= PRECISE_ACCURACY_M ? fix.accuracyM : Infinity;
+  const lagM = clamp((1 - gain) * errorM, -maxLagM, maxLagM);
+  const offsetM = clamp(match.offsetM - lagM, 0, route.path.lengthM);
   const travelM = estimate.fix ? offsetM - estimate.offsetM : 0;
   const speedMps =
     (estimate.speedMps * SPEED_TIME_CONSTANT_SEC + travelM) /

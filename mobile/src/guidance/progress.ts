@@ -1,7 +1,13 @@
 import { computeDistanceM, type LatLon } from '@northstep/core';
 import type { Fix } from '../services/location';
 import { isAccurateFix, NAVIGATION_PROFILE } from './fixFilter';
-import { createOffsetEstimate, matchFix, type OffsetEstimate, type RouteMatch } from './matching';
+import {
+  createOffsetEstimate,
+  matchFix,
+  PRECISE_ACCURACY_M,
+  type OffsetEstimate,
+  type RouteMatch,
+} from './matching';
 import { findNearbyProjections, type RouteGeometry, type StepGeometry } from './routeGeometry';
 
 export const STEP_RADIUS_M = 15;
@@ -17,7 +23,6 @@ const STEP_RETREAT_M = 25;
 const ARRIVAL_APPROACH_M = 35;
 /** The route's end counts as reached within this distance along the route. */
 const ROUTE_END_TOLERANCE_M = 10;
-const PRECISE_ACCURACY_M = 10;
 
 export interface RouteProgress {
   estimate: OffsetEstimate;

@@ -13,13 +13,14 @@ import { useCameraController } from '../components/guidance/useCameraController'
 import { useGuidanceSelector } from '../components/guidance/useGuidanceSelector';
 import { useAccessibility } from '../hooks/useAccessibility';
 import { sessionStopped } from '../store/guidance/actions';
+import { selectLocationStatus } from '../store/guidance/locationSlice';
 import { selectActiveRoute, selectHasArrived } from '../store/guidance/selectors';
 import { useAppDispatch } from '../store/hooks';
 import { spacing } from '../styles/tokens';
 
 /** Kept free for the banner whatever its text is, so that a new instruction does not shift the map. */
 const BANNER_SPACE_PT = 160;
-const MAX_BANNER_SPACE_RATIO = 0.4;
+const MAX_BANNER_SPACE_RATIO = 0.35;
 
 export function NavigationScreen() {
   const route = useGuidanceSelector(selectActiveRoute);
@@ -37,6 +38,7 @@ function NavigationContent({ route }: { route: RouteOption }) {
   const frame = useSafeAreaFrame();
   const { fontScale } = useAccessibility();
   const hasArrived = useGuidanceSelector(selectHasArrived);
+  const hasLocation = useGuidanceSelector(selectLocationStatus) === 'granted';
   const { camera, mapRef } = useCameraController(route, frame.height);
   const [bottomHeight, setBottomHeight] = useState(0);
   const bannerBottom =
@@ -57,13 +59,12 @@ function NavigationContent({ route }: { route: RouteOption }) {
       ) : (
         <>
           <View style={[styles.banner, { top: insets.top + spacing.sm }]}>
-            <GuidanceBanner />
+            {hasLocation ? <GuidanceBanner /> : <LocationNotice message="Guidance is paused." />}
           </View>
           <View
             pointerEvents="box-none"
             style={[styles.controls, { bottom: bottomHeight + spacing.xl }]}
           >
-            <LocationNotice />
             <MapControls onRecenter={camera.recenter} />
           </View>
           <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, { top: bannerBottom }]}>
@@ -83,5 +84,5 @@ function NavigationContent({ route }: { route: RouteOption }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   banner: { position: 'absolute', left: spacing.md, right: spacing.md },
-  controls: { position: 'absolute', left: spacing.lg, right: spacing.lg, gap: spacing.md },
+  controls: { position: 'absolute', left: spacing.lg, right: spacing.lg },
 });

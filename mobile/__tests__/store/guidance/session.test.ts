@@ -77,6 +77,15 @@ describe('NavSession', () => {
     expect(select(selectNavSession).state).toBe('navigating');
   });
 
+  test('keeping the screen awake is requested again on return from the background', async () => {
+    const { services } = await launchSession();
+
+    services.events.foreground.emit(false);
+    services.events.foreground.emit(true);
+
+    expect(services.system.setKeepAwake.mock.calls).toEqual([[true], [false], [true]]);
+  });
+
   test('the screen stays awake from Start until arrival', async () => {
     const { services, sendFix } = await launchSession();
 

@@ -17,49 +17,100 @@ import { Spinner } from '../common/Spinner';
 import { Touchable } from '../common/Touchable';
 import { ManeuverIcon } from '../routes/ManeuverIcon';
 import { selectBannerContent, type BannerContent, type BannerWarning } from './bannerContent';
+import { useGuidanceLayout } from './useGuidanceLayout';
 import { useGuidanceSelector } from './useGuidanceSelector';
 
 const MANEUVER_ICON_SIZE_PT = 56;
-/** The title is already large; at a higher scale it would push the instruction over the map. */
-const MAX_TITLE_FONT_SCALE = 1.25;
+/** Characters of a large title that fit the narrowest screen at twice the font size. */
+const MAX_STACKED_TITLE_LENGTH = 9;
 
 const WARNINGS: Record<BannerWarning, { icon: LucideIcon; text: string }> = {
   waiting: { icon: Satellite, text: 'Waiting for GPS…' },
   weak: { icon: Satellite, text: 'Weak GPS' },
-  no_connection: { icon: WifiOff, text: 'No connection. Trying again soon.' },
-  refused: { icon: CircleAlert, text: 'Couldn’t reroute. Trying again soon.' },
+  no_connection: { icon: WifiOff, text: 'No connection' },
+  refused: { icon: CircleAlert, text: 'Couldn’t reroute yet' },
 };
 
-function BannerIcon({ icon }: Pick<BannerContent, 'icon'>) {
+function BannerIcon({ icon, size }: Pick<BannerContent, 'icon'> & { size: number }) {
   if (icon === 'spinner') {
-    return <Spinner color="onBanner" isLarge />;
+    return <Spinner color="onBanner" isLarge={size >= MANEUVER_ICON_SIZE_PT} />;
   }
   if (icon === 'off_route') {
-    return <Icon icon={RouteOff} color="onBanner" size={sizes.touchTarget} />;
+    return <Icon icon={RouteOff} color="onBanner" size={Math.min(size, sizes.touchTarget)} />;
   }
-  return <ManeuverIcon maneuver={icon} color="onBanner" size={MANEUVER_ICON_SIZE_PT} />;
+  return <ManeuverIcon maneuver={icon} color="onBanner" size={size} />;
 }
 
-function WarningRow({ warning }: { warning: BannerWarning }) {
+function MainRow({ icon, title, text }: BannerContent) {
   const styles = useStyles(createStyles);
-  const { icon, text } = WARNINGS[warning];
   return (
-    <View style={[styles.secondRow, styles.warningRow]}>
-      <Icon icon={icon} color="warningText" size={sizes.smallIcon} />
-      <AppText variant="label" color="warningText" style={styles.texts}>
+    <View style={styles.mainRow}>
+      <View style={styles.icon}>
+        <BannerIcon icon={icon} size={MANEUVER_ICON_SIZE_PT} />
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="display" color="onBanner" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </AppText>
+        <AppText variant="instruction" color="onBanner">
+          {text}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+/** Gives large text the banner's full width, so that the map stays visible. */
+function StackedMainRow({ icon, title, text }: BannerContent) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.stack}>
+      <View style={styles.titleRow}>
+        <BannerIcon icon={icon} size={sizes.badge} />
+        <AppText
+          variant={title.length > MAX_STACKED_TITLE_LENGTH ? 'cardTitle' : 'sheetTitle'}
+          color="onBanner"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.texts}
+        >
+          {title}
+        </AppText>
+      </View>
+      <AppText variant="label" color="onBanner">
         {text}
       </AppText>
     </View>
   );
 }
 
-function ThenRow({ step }: { step: Step }) {
+function WarningRow({ warning, isLargeText }: { warning: BannerWarning; isLargeText: boolean }) {
   const styles = useStyles(createStyles);
+  const { icon, text } = WARNINGS[warning];
+  return (
+    <View style={[styles.secondRow, styles.warningRow]}>
+      <Icon icon={icon} color="warningText" size={sizes.smallIcon} />
+      <AppText
+        variant={isLargeText ? 'captionStrong' : 'label'}
+        color="warningText"
+        style={styles.texts}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+function ThenRow({ step, isLargeText }: { step: Step; isLargeText: boolean }) {
+  const styles = useStyles(createStyles);
+  const variant = isLargeText ? 'caption' : 'body';
   return (
     <View style={styles.secondRow}>
-      <AppText color="onBanner">Then</AppText>
+      <AppText variant={variant} color="onBanner">
+        Then
+      </AppText>
       <ManeuverIcon maneuver={step.maneuver} color="onBanner" size={sizes.smallIcon} />
-      <AppText color="onBanner" numberOfLines={1} style={styles.texts}>
+      <AppText variant={variant} color="onBanner" numberOfLines={1} style={styles.texts}>
         {step.instruction}
       </AppText>
     </View>
@@ -74,11 +125,12 @@ function formatLabel({ title, text, thenStep, warning }: BannerContent): string 
 export function GuidanceBanner() {
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
+  const { isLargeText } = useGuidanceLayout();
   const content = useGuidanceSelector(selectBannerContent, shallowEqual);
   if (!content) {
     return null;
   }
-  const { icon, title, text, thenStep, warning } = content;
+  const { thenStep, warning } = content;
   return (
     <Touchable
       testID="guidance-banner"
@@ -87,20 +139,9 @@ export function GuidanceBanner() {
       onPress={() => dispatch(instructionRepeatRequested())}
       style={styles.banner}
     >
-      <View style={styles.mainRow}>
-        <View style={styles.icon}>
-          <BannerIcon icon={icon} />
-        </View>
-        <View style={styles.texts}>
-          <AppText variant="display" color="onBanner" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
-            {title}
-          </AppText>
-          <AppText variant="instruction" color="onBanner">
-            {text}
-          </AppText>
-        </View>
-      </View>
-      {warning ? <WarningRow warning={warning} /> : thenStep && <ThenRow step={thenStep} />}
+      {isLargeText ? <StackedMainRow {...content} /> : <MainRow {...content} />}
+      {warning && <WarningRow warning={warning} isLargeText={isLargeText} />}
+      {!warning && thenStep && <ThenRow step={thenStep} isLargeText={isLargeText} />}
     </Touchable>
   );
 }
@@ -121,6 +162,8 @@ const createStyles = ({ colors, floating }: Theme) =>
       paddingTop: spacing.md,
       paddingBottom: spacing.lg,
     },
+    stack: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+    titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     icon: { alignItems: 'center', width: MANEUVER_ICON_SIZE_PT },
     texts: { flex: 1 },
     secondRow: {

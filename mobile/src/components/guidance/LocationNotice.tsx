@@ -5,8 +5,8 @@ import { useAppSelector } from '../../store/hooks';
 import { Notice } from '../common/Notice';
 import { LOCATION_PROBLEMS } from './locationProblems';
 
-/** Renders nothing while precise location is available. */
-export function LocationNotice() {
+/** Renders nothing while precise location is available. `message` replaces the advice for browsing. */
+export function LocationNotice({ message }: { message?: string }) {
   const { system } = useServices();
   const status = useAppSelector(selectLocationStatus);
   const problem = LOCATION_PROBLEMS[status];
@@ -22,7 +22,7 @@ export function LocationNotice() {
     <Notice
       icon={MapPinOff}
       title={problem.title}
-      message={problem.message}
+      message={message ?? problem.message}
       action={{ label: 'Open Settings', onPress: openSettings }}
     />
   );

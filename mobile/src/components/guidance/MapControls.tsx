@@ -8,17 +8,22 @@ import { selectSettings, settingsChanged } from '../../store/settingsSlice';
 import { shadows, sizes, spacing } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
+import { useGuidanceLayout } from './useGuidanceLayout';
 import { useGuidanceSelector } from './useGuidanceSelector';
 
 /** The Recenter chip, shown while the camera is paused, and the mute button. */
 export function MapControls({ onRecenter }: { onRecenter: () => void }) {
   const dispatch = useAppDispatch();
   const { isSpeechEnabled } = useAppSelector(selectSettings);
+  const { isLargeText } = useGuidanceLayout();
   const isCameraPaused = useGuidanceSelector(selectIsCameraPaused);
   return (
     <View pointerEvents="box-none" style={styles.row}>
-      <View pointerEvents="none" style={styles.spacer} />
-      {isCameraPaused && (
+      <View pointerEvents="none" style={isLargeText ? styles.filler : styles.spacer} />
+      {isCameraPaused && isLargeText && (
+        <IconButton icon={LocateFixed} label="Recenter" variant="floating" onPress={onRecenter} />
+      )}
+      {isCameraPaused && !isLargeText && (
         <Button label="Recenter" icon={LocateFixed} onPress={onRecenter} style={styles.chip} />
       )}
       <IconButton
@@ -40,5 +45,6 @@ const styles = StyleSheet.create({
   },
   // As wide as the mute button, which centres the chip.
   spacer: { flexShrink: 1, width: sizes.button },
+  filler: { flex: 1 },
   chip: { minHeight: sizes.touchTarget, boxShadow: shadows.floating },
 });

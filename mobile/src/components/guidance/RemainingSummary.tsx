@@ -8,12 +8,10 @@ import { selectUnits } from '../../store/settingsSlice';
 import type { RootState } from '../../store/types';
 import { formatClockTime, formatDistance, formatDuration, joinDetails } from '../../utils/format';
 import { AppText } from '../common/AppText';
+import { useGuidanceLayout } from './useGuidanceLayout';
 import { useGuidanceSelector } from './useGuidanceSelector';
 
 const MINUTE_MS = 60_000;
-/** Below this width the buttons beside the summary move to their own row. */
-const MIN_WIDTH_PT = 110;
-const MAX_DURATION_FONT_SCALE = 1.25;
 
 function selectSummary(state: RootState) {
   const { distanceM = 0, durationSec = 0 } = selectRemaining(state) ?? {};
@@ -38,20 +36,23 @@ export function RemainingSummary() {
   useMinuteRender();
   const durationText = formatDuration(minuteCount * 60);
   const arrivalText = formatClockTime(new Date(Date.now() + minuteCount * MINUTE_MS));
+  const { isLargeText, isNarrow } = useGuidanceLayout();
+  const details = [distanceText, isLargeText ? arrivalText : `arrive ${arrivalText}`];
   return (
     <View accessible style={styles.container}>
       <AppText
-        variant="screenTitle"
+        variant={isLargeText ? 'cardTitle' : 'screenTitle'}
         color="primary"
-        maxFontSizeMultiplier={MAX_DURATION_FONT_SCALE}
+        numberOfLines={1}
+        adjustsFontSizeToFit
       >
         {durationText}
       </AppText>
-      <AppText variant="secondary" color="secondaryText">
-        {joinDetails(distanceText, `arrive\u00A0${arrivalText}`)}
+      <AppText variant={isLargeText ? 'caption' : 'secondary'} color="secondaryText">
+        {isNarrow ? details.join('\n') : joinDetails(...details)}
       </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { flexGrow: 1, flexBasis: MIN_WIDTH_PT } });
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useTheme } from '../../hooks/useTheme';
 import { shareCurrentLocation } from '../../store/guidance/locationThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../styles/tokens';
@@ -17,6 +18,7 @@ import { Sheet } from '../common/Sheet';
 import { SHEET_HANDLE_HEIGHT_PT } from '../common/SheetChrome';
 import { RemainingSteps } from './RemainingSteps';
 import { RemainingSummary } from './RemainingSummary';
+import { useGuidanceLayout } from './useGuidanceLayout';
 
 interface TripSheetProps {
   route: RouteOption;
@@ -46,6 +48,24 @@ function ShareLocationButton() {
   );
 }
 
+function StopButton({ onPress }: { onPress: () => void }) {
+  const { colors } = useTheme();
+  const { isLargeText } = useGuidanceLayout();
+  if (!isLargeText) {
+    return <Button label="Stop" icon={X} variant="destructive" onPress={onPress} />;
+  }
+  return (
+    <IconButton
+      icon={X}
+      label="Stop"
+      variant="tonal"
+      color="onDestructive"
+      onPress={onPress}
+      style={{ backgroundColor: colors.destructive }}
+    />
+  );
+}
+
 /** The bottom bar, which pulls up to Share location and the remaining steps. */
 export function TripSheet({ route, onFitRoute, onStop, onRestingHeightChange }: TripSheetProps) {
   const insets = useSafeAreaInsets();
@@ -61,10 +81,8 @@ export function TripSheet({ route, onFitRoute, onStop, onRestingHeightChange }: 
     >
       <View style={[styles.bar, bottomPadding]} onLayout={handleBarLayout}>
         <RemainingSummary />
-        <View style={styles.buttons}>
-          <IconButton icon={Route} label="Fit route" variant="tonal" onPress={onFitRoute} />
-          <Button label="Stop" icon={X} variant="destructive" onPress={onStop} />
-        </View>
+        <IconButton icon={Route} label="Fit route" variant="tonal" onPress={onFitRoute} />
+        <StopButton onPress={onStop} />
       </View>
       <View aria-hidden={!isExpanded} style={[styles.details, bottomPadding]}>
         <ShareLocationButton />
@@ -81,12 +99,10 @@ export function TripSheet({ route, onFitRoute, onStop, onRestingHeightChange }: 
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
   details: { paddingHorizontal: spacing.lg },
   heading: { marginTop: spacing.lg },
 });

@@ -3,14 +3,18 @@ import { computeNavigationZoom, shouldRecenter } from '../../guidance/camera';
 import type { MapCamera } from '../../services/map';
 import { selectCamera } from '../../store/cameraSlice';
 import type { AppStore } from '../../store/createStore';
-import { selectIsForeground } from '../../store/deviceSlice';
 import { selectLastFix } from '../../store/guidance/locationSlice';
 import {
   selectActiveRoute,
   selectIsCameraPaused,
-  selectIsNavigating,
+  selectIsGuidingOnScreen,
 } from '../../store/guidance/selectors';
-import { cameraPaused, cameraResumed, getRouteGeometry } from '../../store/guidance/sessionSlice';
+import {
+  cameraPaused,
+  cameraResumed,
+  getRouteGeometry,
+  selectSession,
+} from '../../store/guidance/sessionSlice';
 import type { RootState } from '../../store/types';
 import {
   computeFittedCamera,
@@ -41,10 +45,11 @@ function fitAboveControls(framing: Framing, { width, height }: ViewportSize): Ma
 
 /** The position that the camera follows, or null while it must not move. */
 function selectFollowedPosition(state: RootState): LatLon | null {
-  if (!selectIsNavigating(state) || !selectIsForeground(state) || selectIsCameraPaused(state)) {
+  if (!selectIsGuidingOnScreen(state) || selectIsCameraPaused(state)) {
     return null;
   }
-  return selectLastFix(state) ?? selectActiveRoute(state)!.origin;
+  const { lastFix, route } = selectSession(state)!;
+  return selectLastFix(state) ?? lastFix ?? route.origin;
 }
 
 /** Moves the Navigation map from store updates, outside React, so that following renders nothing. */

@@ -19,7 +19,7 @@ import {
   selectLocationStatus,
 } from './locationSlice';
 import { refreshPermission } from './locationThunks';
-import { selectActiveRoute, selectIsNavigating } from './selectors';
+import { selectActiveRoute, selectIsGuidingOnScreen, selectIsNavigating } from './selectors';
 import { trackLocation } from './trackLocation';
 
 function selectLocationProfile(state: RootState): LocationProfile | null {
@@ -73,9 +73,5 @@ export function startLocationListeners(startListening: StartAppListening): void 
   });
 
   bindResource(startListening, selectLocationProfile, trackLocation);
-  bindResource(
-    startListening,
-    state => (selectIsNavigating(state) && selectIsForeground(state)) || null,
-    trackHeading,
-  );
+  bindResource(startListening, state => selectIsGuidingOnScreen(state) || null, trackHeading);
 }

@@ -4,6 +4,7 @@ import { isAccurateFix } from '../../guidance/fixFilter';
 import { computeRemaining, getInstruction } from '../../guidance/instruction';
 import { isOffRoute } from '../../guidance/progress';
 import type { Fix } from '../../services/location';
+import { selectIsForeground } from '../deviceSlice';
 import type { RootState } from '../types';
 import { getRouteGeometry, selectSession } from './sessionSlice';
 
@@ -34,6 +35,10 @@ export function selectHasArrived(state: RootState): boolean {
 /** True from Start until Stop or arrival. */
 export function selectIsNavigating(state: RootState): boolean {
   return selectSession(state) !== null && !selectHasArrived(state);
+}
+
+export function selectIsGuidingOnScreen(state: RootState): boolean {
+  return selectIsNavigating(state) && selectIsForeground(state);
 }
 
 export function selectIsCameraPaused(state: RootState): boolean {

@@ -10,7 +10,12 @@ import { sessionArrived, sessionRerouted, sessionStarted, sessionStopped } from 
 import { bindResource } from './bindResource';
 import { selectCourseDeg, selectLastFix } from './locationSlice';
 import { requestPreciseFix } from './locationThunks';
-import { selectDeviation, selectHasArrived, selectIsNavigating } from './selectors';
+import {
+  selectDeviation,
+  selectHasArrived,
+  selectIsGuidingOnScreen,
+  selectIsNavigating,
+} from './selectors';
 import {
   cameraPaused,
   cameraResumed,
@@ -109,6 +114,7 @@ export function startSessionListeners(startListening: StartAppListening): void {
     },
   });
 
-  bindResource(startListening, state => selectIsNavigating(state) || null, keepScreenAwake);
+  // Android's flag belongs to the activity, which may be recreated in the background.
+  bindResource(startListening, state => selectIsGuidingOnScreen(state) || null, keepScreenAwake);
   bindResource(startListening, state => selectIsNearArrival(state) || null, scheduleArrivalCheck);
 }
