@@ -54,6 +54,17 @@ export const NAVIGATION_TOURS: Tour[] = [
     },
   },
   {
+    name: 'resume',
+    async run({ app, page, inspectState }) {
+      await app.startWalk();
+      await app.phone.restartApp();
+      await waitForText(page, 'Still walking?');
+      await inspectState('offer');
+      await pressButton(page, 'Resume');
+      await app.navigation.banner.waitFor();
+    },
+  },
+  {
     name: 'deviation',
     async run({ app, page, inspectState }) {
       const { origin } = await app.startWalk();

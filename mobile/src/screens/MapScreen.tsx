@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/common/Button';
 import { LocationNotice } from '../components/guidance/LocationNotice';
+import { ResumeCard } from '../components/guidance/ResumeCard';
 import { BrowseControls } from '../components/map/BrowseControls';
 import { BrowseMap } from '../components/map/BrowseMap';
 import { CategoryChips } from '../components/places/CategoryChips';
@@ -61,6 +62,7 @@ export function MapScreen() {
           <View pointerEvents="box-none" style={styles.controls}>
             <BrowseControls />
             <View pointerEvents="box-none" style={styles.notices} onLayout={handleNoticesLayout}>
+              <ResumeCard />
               <LocationNotice />
             </View>
           </View>

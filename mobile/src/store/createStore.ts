@@ -1,9 +1,12 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { AppServices } from '../services/AppServices';
 import { startBrowseListeners } from './browseListeners';
+import { startBackgroundListeners } from './cues/backgroundListeners';
+import { startCueListeners } from './cues/cueListeners';
 import { geoQueries } from './geoQueries';
 import { startGuidanceListeners } from './guidance';
 import { startPersistenceListeners } from './persistence';
+import { startResumeListeners } from './resume/resumeListeners';
 import { rootReducer } from './rootReducer';
 import { startTripListeners } from './tripListeners';
 import type { AppDispatch, RootState } from './types';
@@ -14,7 +17,11 @@ export function createStore(services: AppServices) {
   });
   startBrowseListeners(listeners.startListening);
   startGuidanceListeners(listeners.startListening);
+  // In this order, the arrival cue starts before the background service stops.
+  startCueListeners(listeners.startListening);
+  startBackgroundListeners(listeners.startListening);
   startPersistenceListeners(listeners.startListening);
+  startResumeListeners(listeners.startListening);
   startTripListeners(listeners.startListening);
 
   return configureStore({

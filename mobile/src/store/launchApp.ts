@@ -3,6 +3,7 @@ import { appStarted } from './actions';
 import { createStore, type AppStore } from './createStore';
 import { accessibilityChanged, connectionChanged, foregroundChanged } from './deviceSlice';
 import { loadStoredState } from './persistence';
+import { loadResumeOffer } from './resume/resumeThunks';
 
 interface AppLaunch {
   store: AppStore;
@@ -19,7 +20,7 @@ async function startStore(
   lifecycle.watchForeground(isForeground => dispatch(foregroundChanged(isForeground)));
   network.watchConnection(isConnected => dispatch(connectionChanged(isConnected)));
   accessibility.watchSettings(settings => dispatch(accessibilityChanged(settings)));
-  await dispatch(loadStoredState());
+  await Promise.all([dispatch(loadStoredState()), dispatch(loadResumeOffer())]);
   dispatch(appStarted());
 }
 

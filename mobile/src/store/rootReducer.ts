@@ -5,6 +5,7 @@ import { deviceSlice } from './deviceSlice';
 import { geoQueries } from './geoQueries';
 import { guidanceSlices } from './guidance';
 import { persistedSlices } from './persistence';
+import { resumeSlice } from './resume/resumeSlice';
 import { toastSlice } from './toastSlice';
 import { tripSlice } from './tripSlice';
 
@@ -13,6 +14,7 @@ export const rootReducer = combineSlices(
   cameraSlice,
   deviceSlice,
   geoQueries,
+  resumeSlice,
   toastSlice,
   tripSlice,
   ...guidanceSlices,

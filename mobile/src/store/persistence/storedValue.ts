@@ -116,3 +116,11 @@ export function updateStoredValue<Value>(
     return value;
   });
 }
+
+/** Removes the entry without a backup. Rejects when the storage fails. */
+export function deleteStoredValue<Value>(
+  storage: KeyValueStorage,
+  key: StorageKey<Value>,
+): Promise<void> {
+  return enqueueOperation(storage, () => storage.removeItem(key.name));
+}
