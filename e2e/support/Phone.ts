@@ -3,7 +3,7 @@ import type { RecordedCalls } from '@northstep/dev/preview/callLog';
 import type { DeviceState } from '@northstep/dev/preview/device';
 import type {} from '@northstep/dev/preview/PreviewControls';
 import type { LocationPermission } from '@northstep/mobile/src/services/location';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export interface SafeAreaInsets {
   top: number;
@@ -74,6 +74,11 @@ export class Phone {
 
   getCalls(): Promise<RecordedCalls> {
     return this.page.evaluate(() => window.preview.calls.getState());
+  }
+
+  /** The app announces every toast, and the record outlasts the toast. */
+  async waitForAnnouncement(message: string): Promise<void> {
+    await expect.poll(async () => (await this.getCalls()).announcements).toContain(message);
   }
 
   /** Reads a file that the app shared or saved. */

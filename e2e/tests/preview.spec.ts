@@ -22,7 +22,7 @@ test.describe('in a desktop window', () => {
     await browse.openPlace(DESTINATION_CAFE.name, DESTINATION_CAFE.name);
     await browse.requestDirections();
     await appFrame.getByRole('button', { name: 'Start', exact: true }).click();
-    const spokenCue = page.getByRole('definition').first();
+    const spokenCue = page.getByText('Spoken', { exact: true }).locator('+ dd');
     await expect(spokenCue).toContainText('Walk');
 
     await page.getByLabel('Speed').fill('20');

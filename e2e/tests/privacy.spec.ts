@@ -16,7 +16,7 @@ test('the app requests nothing but the backend', async ({ app, context, page, ba
   await app.routeDetails.saveRoute();
   await app.routeDetails.pdfButton.click();
   await app.routeDetails.photosButton.click();
-  await page.getByText('Saved to Photos').waitFor();
+  await app.phone.waitForAnnouncement('Saved to Photos');
   await page.getByRole('button', { name: 'Back' }).click();
   await app.routeOptions.startNavigation();
   await app.walkDrawnRoute();

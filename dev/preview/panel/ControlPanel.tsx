@@ -9,6 +9,7 @@ const PERMISSION_LABELS = {
   approximate: 'Approximate',
   denied: 'Denied',
   blocked: 'Denied for good',
+  disabled: 'Hidden by iOS (off)',
 };
 
 const FAKE_API_MODE_LABELS = {

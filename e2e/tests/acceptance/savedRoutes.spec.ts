@@ -25,7 +25,7 @@ test('check 10: in airplane mode a saved route shows its details and snapshot, a
   await expect(app.routeDetails.snapshot.locator('img')).toHaveJSProperty('naturalWidth', 1024);
 
   await app.routeDetails.pdfButton.click();
-  await page.getByText('PDF shared').waitFor();
+  await app.phone.waitForAnnouncement('PDF shared');
   const { sharedFiles } = await app.phone.getCalls();
   const html = await app.phone.readFile(sharedFiles[0]!.uri);
   const pdf = await printPdf(context, html.toString());
@@ -39,13 +39,12 @@ test('check 10: in airplane mode a saved route shows its details and snapshot, a
 
 test('check 11: a route deleted by a swipe and a confirmation does not return after a restart', async ({
   app,
-  page,
 }) => {
   await app.saveWalkAndRestart();
 
   await app.savedRoutes.deleteBySwipe(app.savedRoutes.routeCards);
   await expect(app.savedRoutes.emptyHint).toBeVisible();
-  await page.getByText('Route deleted').waitFor();
+  await app.phone.waitForAnnouncement('Route deleted');
 
   await app.phone.restartApp();
   await app.savedRoutes.open();
