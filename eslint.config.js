@@ -51,7 +51,7 @@ module.exports = defineConfig(
   { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.recommended] },
   {
     files: ['**/*.js'],
-    languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },
+    languageOptions: { globals: globals.node, parser: typescriptEslint.parser },
   },
   { files: ['**/__tests__/**'], languageOptions: { globals: globals.jest } },
   {

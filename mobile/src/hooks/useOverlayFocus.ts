@@ -34,5 +34,5 @@ export function useOverlayFocus() {
     }
   }
 
-  return { ref: headingRef, onLayout: focusHeading, role: 'heading' } as const;
+  return { ref: headingRef, onLayout: focusHeading };
 }

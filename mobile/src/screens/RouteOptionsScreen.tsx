@@ -7,6 +7,7 @@ import { ButtonRow, buttonRowStyles } from '../components/common/ButtonRow';
 import { OsmCredit } from '../components/common/OsmCredit';
 import { Sheet } from '../components/common/Sheet';
 import { StartButton } from '../components/guidance/StartButton';
+import { StartHint } from '../components/guidance/StartHint';
 import { RouteList } from '../components/routes/options/RouteList';
 import { TripCard } from '../components/routes/options/TripCard';
 import { TripMap } from '../components/routes/options/TripMap';
@@ -83,6 +84,7 @@ export function RouteOptionsScreen({ navigation }: RootScreenProps<'RouteOptions
           />
           <StartButton route={selectedRoute} style={buttonRowStyles.item} />
         </ButtonRow>
+        <StartHint />
       </View>
     </View>
   );
@@ -91,5 +93,11 @@ export function RouteOptionsScreen({ navigation }: RootScreenProps<'RouteOptions
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1 },
-    footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, backgroundColor: colors.card },
+    footer: {
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.border,
+      backgroundColor: colors.card,
+    },
   });

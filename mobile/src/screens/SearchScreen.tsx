@@ -7,6 +7,7 @@ import { ListRow } from '../components/places/ListRow';
 import { PlaceResults } from '../components/places/PlaceResults';
 import { RecentSearches } from '../components/places/RecentSearches';
 import { SearchField } from '../components/places/SearchField';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { usePlaceSearch } from '../hooks/usePlaceSearch';
 import type { RootScreenProps } from '../navigation/types';
 import { browsingCleared, placeSelected } from '../store/browseSlice';
@@ -26,6 +27,7 @@ export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>) {
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const search = usePlaceSearch(query);
+  const isLargeText = useIsLargeText();
 
   function selectPlace(place: Place) {
     dispatch(recentSearchAdded({ query: place.name, placeId: place.id }));
@@ -64,7 +66,7 @@ export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>) {
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <SearchField
         text={search.text}
-        placeholder={PLACEHOLDERS[target]}
+        placeholder={isLargeText ? 'Search' : PLACEHOLDERS[target]}
         onChangeText={search.setText}
         onSubmit={submitSearch}
         onBack={() => navigation.goBack()}

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface Toast {
-  kind: 'success' | 'error';
+  kind: 'success' | 'info' | 'error';
   message: string;
   /** A toast with an action stays until it is dismissed. */
   action?: 'open_settings';

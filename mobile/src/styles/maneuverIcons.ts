@@ -17,7 +17,7 @@ export const MANEUVER_ICON_PATHS: Record<Maneuver, string> = {
   keep_left: 'M12 21v-8.3a4 4 0 0 0-1.2-2.9L5 4M5 10V4h6M16 8l3.5-3.5',
   keep_right: 'M12 21v-8.3a4 4 0 0 1 1.2-2.9L19 4M19 10V4h-6M8 8 4.5 4.5',
   merge: 'M12 3v9.3a4 4 0 0 1-1.2 2.9L5 21M19 21l-4-4M7.5 7.5 12 3l4.5 4.5',
-  roundabout: 'M10 22v-4a5 5 0 1 0 0-10 5 5 0 0 0 0 10M13.5 9.5 20 3M14.5 3H20v5.5',
+  roundabout: 'M12 22v-4a4.5 4.5 0 0 0 0-9V2M8.5 5.5 12 2l3.5 3.5M8.2 11a4.5 4.5 0 0 0 0 5',
   cross: 'M12 21V3M8 7l4-4 4 4M3 11h5M3 15h5M3 19h5M16 11h5M16 15h5M16 19h5',
   stairs: 'M3 20h4.5v-5H12v-5h4.5V5H21',
   elevator:

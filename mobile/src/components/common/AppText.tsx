@@ -4,7 +4,7 @@ import { useTheme } from '../../hooks/useTheme';
 import type { ColorName } from '../../styles/theme';
 import { typography } from '../../styles/tokens';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   ref?: Ref<Text>;
   variant?: keyof typeof typography;
   color?: ColorName;

@@ -8,6 +8,6 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 }
 
 export const buttonRowStyles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   item: { flexGrow: 1 },
 });

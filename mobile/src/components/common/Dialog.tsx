@@ -7,6 +7,7 @@ import { useStyles } from '../../hooks/useStyles';
 import type { Theme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
+import { Title } from './Title';
 
 const MAX_WIDTH_PT = 380;
 
@@ -57,9 +58,9 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
             contentContainerStyle={styles.content}
           >
             <View style={styles.texts}>
-              <AppText {...headingProps} variant="sheetTitle">
+              <Title {...headingProps} variant="sheetTitle">
                 {title}
-              </AppText>
+              </Title>
               {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
             </View>
             {children}

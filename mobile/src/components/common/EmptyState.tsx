@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
+import { Title } from './Title';
 
 export interface EmptyStateProps {
   icon: LucideIcon;
@@ -21,13 +22,13 @@ export function EmptyState({ icon, title, message, isCompact = false, children }
     <View style={[styles.container, isCompact && styles.compact]}>
       <IconBadge icon={icon} isLarge={!isCompact} />
       <View style={styles.texts}>
-        <AppText
+        <Title
           variant={isCompact ? 'cardTitle' : 'sheetTitle'}
-          role="heading"
+
           style={styles.text}
         >
           {title}
-        </AppText>
+        </Title>
         <AppText
           variant={isCompact ? 'secondary' : 'body'}
           color="secondaryText"

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../styles/tokens';
-import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Title } from './Title';
 
 interface ScreenHeaderProps {
   title: string;
@@ -26,9 +26,9 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps) {
       ]}
     >
       {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
-      <AppText variant={onBack ? 'sheetTitle' : 'screenTitle'} role="heading" style={styles.title}>
+      <Title variant={onBack ? 'sheetTitle' : 'screenTitle'} style={styles.title}>
         {title}
-      </AppText>
+      </Title>
       {children}
     </View>
   );

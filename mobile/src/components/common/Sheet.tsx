@@ -11,11 +11,17 @@ import {
   SheetToggleContext,
 } from './SheetChrome';
 
+/** bottom-sheet ignores a jump to position=0, so the sheet never reaches its parent's top edge. */
+const TOP_GAP_PT = 8;
+const ANIMATION_CONFIG = { duration: 250 };
+
 interface SheetProps {
   /** Completes the handle's label: "Expand <label>". */
   label: string;
   /** Resting height, with the handle, when the content is taller. The sheet pulls up to the rest. */
   collapsedHeight?: number;
+  /** Expands to its parent's height without measuring the content, so a change of it renders once. */
+  fillsParent?: boolean;
   /** Allows dragging the sheet away. The content must also offer a Close button. */
   onClose?: () => void;
   /** Reports the resting height, for the map's padding. */
@@ -28,6 +34,7 @@ interface SheetProps {
 export function Sheet({
   label,
   collapsedHeight = Infinity,
+  fillsParent = false,
   onClose,
   onRestingHeightChange,
   onExpandedChange,
@@ -39,8 +46,11 @@ export function Sheet({
   const [contentSize, handleContentLayout] = useLayoutSize();
   const [isExpanded, setIsExpanded] = useState(false);
 
-  const fullHeight = SHEET_HANDLE_HEIGHT_PT + contentSize.height;
-  const expandedHeight = Math.max(SHEET_HANDLE_HEIGHT_PT, Math.min(fullHeight, parentSize.height));
+  const fullHeight = fillsParent ? Infinity : SHEET_HANDLE_HEIGHT_PT + contentSize.height;
+  const expandedHeight = Math.max(
+    SHEET_HANDLE_HEIGHT_PT,
+    Math.min(fullHeight, parentSize.height - TOP_GAP_PT),
+  );
   const restingHeight = Math.max(SHEET_HANDLE_HEIGHT_PT, Math.min(collapsedHeight, expandedHeight));
   const canExpand = restingHeight < expandedHeight;
   const snapPoints = useMemo(
@@ -70,6 +80,7 @@ export function Sheet({
           snapPoints={snapPoints}
           enableDynamicSizing={false}
           animateOnMount={false}
+          animationConfigs={ANIMATION_CONFIG}
           enablePanDownToClose={onClose !== undefined}
           onClose={onClose}
           onChange={handleIndexChange}
@@ -82,7 +93,7 @@ export function Sheet({
           accessibilityLabel={null}
         >
           <BottomSheetScrollView>
-            <View onLayout={handleContentLayout}>{children}</View>
+            <View onLayout={fillsParent ? undefined : handleContentLayout}>{children}</View>
           </BottomSheetScrollView>
         </BottomSheet>
       </SheetToggleContext>

@@ -1,9 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
 import { useStyles } from '../../hooks/useStyles';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -15,10 +17,14 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
-export const TOAST_DURATIONS_MS = { success: 3500, error: 7000 };
+export const TOAST_DURATIONS_MS = { success: 3500, info: 7000, error: 7000 };
 
 /** Clears the tab bar and the screens' bottom buttons. */
 const BOTTOM_OFFSET_PT = 88;
+/** With large text those buttons take two rows. */
+const LARGE_TEXT_BOTTOM_OFFSET_PT = 144;
+
+const TOAST_ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
 
 export function ToastHost() {
   const styles = useStyles(createStyles);
@@ -26,6 +32,7 @@ export function ToastHost() {
   const { accessibility, system } = useServices();
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
+  const bottomOffset = useIsLargeText() ? LARGE_TEXT_BOTTOM_OFFSET_PT : BOTTOM_OFFSET_PT;
 
   useEffect(() => {
     if (!toast) {
@@ -50,10 +57,10 @@ export function ToastHost() {
   return (
     <View
       pointerEvents={toast.action ? 'auto' : 'none'}
-      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET_PT }]}
+      style={[styles.toast, { bottom: insets.bottom + bottomOffset }]}
     >
       <View style={styles.messageRow}>
-        <Icon icon={toast.kind === 'success' ? CircleCheck : CircleAlert} color="onToast" />
+        <Icon icon={TOAST_ICONS[toast.kind]} color="onToast" />
         <AppText color="onToast" style={styles.message}>
           {toast.message}
         </AppText>

@@ -14,6 +14,7 @@ import { formatDistance, formatDuration, joinDetails } from '../../utils/format'
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconBadge } from '../common/IconBadge';
+import { Title } from '../common/Title';
 import { formatDirection } from './bannerContent';
 import { useGuidanceSelector } from './useGuidanceSelector';
 
@@ -56,9 +57,9 @@ export function ArrivedCard({ onClose, onHeightChange }: ArrivedCardProps) {
     >
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <IconBadge icon={Flag} isLarge />
-        <AppText {...headingProps} variant="screenTitle" style={[styles.text, styles.title]}>
+        <Title {...headingProps} variant="screenTitle" style={[styles.text, styles.title]}>
           Arrived
-        </AppText>
+        </Title>
         <AppText variant="bodyStrong" style={styles.text}>
           {arrival.name}
         </AppText>

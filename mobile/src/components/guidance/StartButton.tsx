@@ -2,12 +2,10 @@ import { computeDistanceM, type RouteOption } from '@northstep/core';
 import { useNavigation } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { sessionStarted } from '../../store/guidance/actions';
 import { selectLastFix, selectLocationStatus } from '../../store/guidance/locationSlice';
 import { useAppSelector, useAppStore } from '../../store/hooks';
-import { spacing } from '../../styles/tokens';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { DistantOriginDialog } from './DistantOriginDialog';
 import { LOCATION_PROBLEMS } from './locationProblems';
@@ -46,19 +44,16 @@ export function StartButton({ route, style }: StartButtonProps) {
   }
 
   return (
-    <View style={[styles.container, style]}>
+    <>
       <Button
         label="Start"
         labelSuffix={hint}
         icon={Navigation}
         isDisabled={!route || status !== 'granted'}
         onPress={handlePress}
+        style={style}
       />
-      {hint && (
-        <AppText aria-hidden variant="caption" color="secondaryText" style={styles.hint}>
-          {hint}
-        </AppText>
-      )}
+
       {distantOrigin && (
         <DistantOriginDialog
           {...distantOrigin}
@@ -66,11 +61,6 @@ export function StartButton({ route, style }: StartButtonProps) {
           onClose={() => setDistantOrigin(undefined)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { gap: spacing.xs, maxWidth: '100%' },
-  hint: { textAlign: 'center' },
-});

@@ -75,6 +75,7 @@ export function TripSheet({ route, onFitRoute, onStop, onRestingHeightChange }: 
   return (
     <Sheet
       label="steps"
+      fillsParent
       collapsedHeight={SHEET_HANDLE_HEIGHT_PT + barSize.height}
       onRestingHeightChange={onRestingHeightChange}
       onExpandedChange={setIsExpanded}

@@ -32,7 +32,7 @@ interface CameraControllerOptions {
 }
 
 /** The Recenter chip and the mute button cover this much of the viewport's lower edge. */
-const CONTROLS_HEIGHT_PT = 56;
+const CONTROLS_HEIGHT_PT = 68;
 
 function fitAboveControls(framing: Framing, { width, height }: ViewportSize): MapCamera {
   const { center, zoom } = computeFittedCamera(framing, {

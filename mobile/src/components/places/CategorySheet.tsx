@@ -10,6 +10,7 @@ import { spacing } from '../../styles/tokens';
 import { CATEGORY_PLURAL_LABELS } from '../../utils/labels';
 import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
+import { Title } from '../common/Title';
 import { PlaceResults } from './PlaceResults';
 
 interface CategorySheetProps {
@@ -43,9 +44,9 @@ export function CategorySheet({
       onRestingHeightChange={onRestingHeightChange}
     >
       <View style={styles.header}>
-        <AppText {...headingProps} variant="sheetTitle" style={styles.title}>
+        <Title {...headingProps} variant="sheetTitle" style={styles.title}>
           {CATEGORY_PLURAL_LABELS[request.category]} nearby
-        </AppText>
+        </Title>
         {places.length > 0 && (
           <AppText variant="secondary" color="secondaryText">
             {places.length === 1 ? '1 place' : `${places.length} places`}

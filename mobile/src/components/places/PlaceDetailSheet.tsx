@@ -27,6 +27,7 @@ import { ButtonRow, buttonRowStyles } from '../common/ButtonRow';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
+import { Title } from '../common/Title';
 
 interface PlaceDetailSheetProps {
   place: Place;
@@ -58,9 +59,9 @@ export function PlaceDetailSheet({ place, onRestingHeightChange }: PlaceDetailSh
       <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
         <View style={styles.header}>
           <View style={styles.text}>
-            <AppText {...headingProps} variant="sheetTitle">
+            <Title {...headingProps} variant="sheetTitle">
               {place.name}
-            </AppText>
+            </Title>
             {summary !== '' && (
               <AppText variant="secondary" color="secondaryText">
                 {summary}

@@ -1,9 +1,9 @@
 import { computeDistanceM, type LatLon, type Place } from '@northstep/core';
 import { StyleSheet, View } from 'react-native';
-import { useAccessibility } from '../../hooks/useAccessibility';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../store/settingsSlice';
-import { LARGE_FONT_SCALE, spacing } from '../../styles/tokens';
+import { spacing } from '../../styles/tokens';
 import { formatDistance, joinDetails } from '../../utils/format';
 import { formatCategory } from '../../utils/labels';
 import { splitByMatches } from '../../utils/splitByMatches';
@@ -21,7 +21,7 @@ interface PlaceRowProps {
 
 export function PlaceRow({ place, referencePoint, query, onPress }: PlaceRowProps) {
   const units = useAppSelector(selectUnits);
-  const isLargeText = useAccessibility().fontScale >= LARGE_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const distance = referencePoint && formatDistance(computeDistanceM(referencePoint, place), units);
   const category = place.source === 'search' && place.category && formatCategory(place.category);
   const details = joinDetails(category, place.address);

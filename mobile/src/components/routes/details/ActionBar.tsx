@@ -14,12 +14,11 @@ import { spacing } from '../../../styles/tokens';
 import { Button } from '../../common/Button';
 import { ButtonRow } from '../../common/ButtonRow';
 import { StartButton } from '../../guidance/StartButton';
+import { StartHint } from '../../guidance/StartHint';
 import type { RouteAction } from './useRouteActions';
 
 /** Below this window width, divided by the text scale, three buttons with icons need two rows. */
 const MIN_WIDTH_FOR_ICONS_PT = 370;
-/** Without this basis, the caption of a disabled Start would set its width and wrap the row. */
-const MIN_START_WIDTH_PT = 110;
 
 interface ActionBarProps {
   route: RouteOption;
@@ -48,10 +47,7 @@ export function ActionBar({ route, hasStartButton, busyActions, onAction }: Acti
     <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
       <ButtonRow>
         {hasStartButton ? (
-          <StartButton
-            route={route}
-            style={[styles.start, { flexBasis: MIN_START_WIDTH_PT * fontScale }]}
-          />
+          <StartButton route={route} style={styles.button} />
         ) : (
           <Button
             label={isStored ? 'Saved' : 'Save Route'}
@@ -73,6 +69,7 @@ export function ActionBar({ route, hasStartButton, busyActions, onAction }: Acti
           {...getButtonProps('add_to_photos')}
         />
       </ButtonRow>
+      {hasStartButton && <StartHint />}
     </View>
   );
 }
@@ -86,6 +83,6 @@ const createStyles = ({ colors }: Theme) =>
       borderTopColor: colors.border,
       backgroundColor: colors.card,
     },
-    start: { flexGrow: 1 },
+
     button: { flexGrow: 1, paddingHorizontal: spacing.sm },
   });

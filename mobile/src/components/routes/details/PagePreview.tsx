@@ -6,6 +6,7 @@ import { lightTheme, ThemeContext } from '../../../styles/theme';
 import { radii, shadows, sizes, spacing } from '../../../styles/tokens';
 import { AppText } from '../../common/AppText';
 import { Spinner } from '../../common/Spinner';
+import { Title } from '../../common/Title';
 import { StepRow } from '../StepRow';
 import { Logo } from './Logo';
 import { PageMap } from './PageMap';
@@ -35,9 +36,7 @@ export const PagePreview = memo(function PagePreviewComponent({
           </AppText>
         </View>
         <View style={styles.titles}>
-          <AppText variant="sheetTitle" role="heading">
-            {page.title}
-          </AppText>
+          <Title variant="sheetTitle">{page.title}</Title>
           <AppText variant="secondary" color="secondaryText">
             {page.subtitle}
           </AppText>
