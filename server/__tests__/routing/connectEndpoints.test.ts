@@ -31,6 +31,12 @@ test('a destination that is nearer than the network is reached directly', () => 
   expect(steps.map(step => step.instruction)).toEqual(['Head east to your destination']);
 });
 
+test('points on either side of one point of the network are joined directly', () => {
+  const { path } = findDirectRoute(buildEngineRoute('0,0 0,0'), ...parsePoints('0,10 0,-20'));
+
+  expect(path.lengthM).toBeCloseTo(30, 0);
+});
+
 test('a destination that is further than the network is not reached directly', () => {
   expect(findDirectRoute(route, ...parsePoints('0,30 40,30'))).toBeNull();
 });

@@ -10,12 +10,13 @@ import {
 import type { EngineRoute, EngineStep } from './valhalla/EngineRoute';
 
 /** Well under the 40 m at which the app reroutes, and above the usual error of a fix. */
-export const MIN_CONNECTOR_LENGTH_M = 25;
+const MIN_CONNECTOR_LENGTH_M = 25;
 /** Points this close together are the same place, even on a one-way street. */
-export const MAX_SAME_PLACE_DISTANCE_M = 10;
+const MAX_SAME_PLACE_DISTANCE_M = 10;
 /** A longer straight line to an entrance may run through a fence or a wall. */
-export const MAX_ENTRANCE_APPROACH_M = 30;
+const MAX_ENTRANCE_APPROACH_M = 30;
 const MIN_ENTRANCE_APPROACH_M = 2;
+const MIN_NETWORK_LENGTH_M = 1;
 const WALKING_SPEED_M_PER_SEC = 1.4;
 
 /** Step coordinates must equal the vertices that a client decodes. */
@@ -66,13 +67,16 @@ export function connectEntrance(route: EngineRoute, entrance: LatLon): EngineRou
 }
 
 /**
- * Returns a route that uses no way when `to` is where `from` is, or nearer to it than the network.
- * Otherwise returns null.
+ * Returns a route that uses no way when `to` is where `from` is, is nearer to it than the network,
+ * or joins the network at the same point. Otherwise returns null.
  */
 export function findDirectRoute(route: EngineRoute, from: LatLon, to: LatLon): EngineRoute | null {
   const distanceM = computeDistanceM(from, to);
   const isSamePlace = distanceM <= MAX_SAME_PLACE_DISTANCE_M;
-  if (!isSamePlace && distanceM > computeDistanceM(from, route.path.points[0]!)) {
+  const isNetworkUseful =
+    route.path.lengthM >= MIN_NETWORK_LENGTH_M &&
+    distanceM > computeDistanceM(from, route.path.points[0]!);
+  if (!isSamePlace && isNetworkUseful) {
     return null;
   }
   return {

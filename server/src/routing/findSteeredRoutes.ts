@@ -2,7 +2,7 @@ import type { RouteRequest } from '@northstep/core';
 import type { ValhallaClient } from './valhalla/createValhallaClient';
 import type { EngineRoute } from './valhalla/EngineRoute';
 
-export const MAX_WALKING_HEADING_DETOUR_M = 80;
+const MAX_WALKING_HEADING_DETOUR_M = 80;
 
 /**
  * Returns routes that set off in the request's heading. A walker can turn round on the spot,

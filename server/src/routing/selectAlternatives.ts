@@ -11,8 +11,8 @@ import {
 import type { EngineRoute } from './valhalla/EngineRoute';
 
 /** The two sidewalks of a wide street are this far apart. */
-export const SAME_STREET_DISTANCE_M = 30;
-export const MAX_SHARED_RATIO = 0.7;
+const SAME_STREET_DISTANCE_M = 30;
+const MAX_SHARED_RATIO = 0.7;
 const SAMPLE_COUNT = 30;
 
 function isNearPath(path: Path, point: LatLon): boolean {

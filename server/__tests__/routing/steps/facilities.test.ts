@@ -54,6 +54,12 @@ test('the way after long stairs has its own step', () => {
   ]);
 });
 
+test('a route that starts on stairs has no empty step before them', () => {
+  expect(listInstructions('0,0 5,0 100,0', [buildStructure('stairs', '-5,0 5,0')])).toEqual([
+    'Take the stairs',
+  ]);
+});
+
 test('an escalator is announced', () => {
   const escalator = buildStructure('escalator', '50,0 60,0');
 

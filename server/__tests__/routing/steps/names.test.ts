@@ -70,6 +70,12 @@ describe('street names', () => {
     expect(listInstructions('0,0 90,0 200,10', ways)).toEqual(['Walk east on Long Row']);
   });
 
+  test('an unnamed 60 m between two parts of one street has no step', () => {
+    const ways = [buildStreet('Long Row', '0,0 90,0'), buildStreet('Long Row', '150,0 300,0')];
+
+    expect(listInstructions('0,0 90,0 150,0 300,0', ways)).toEqual(['Walk east on Long Row']);
+  });
+
   test('a change of name without a turn is announced', () => {
     const ways = [buildStreet('West Road', '0,0 90,0'), buildStreet('East Road', '90,0 200,0')];
 

@@ -11,7 +11,7 @@ import type { Interval } from './intervals';
 
 /** Route vertices are OpenStreetMap nodes, rounded to about 0.1 m. */
 export const SAME_POINT_TOLERANCE_M = 0.25;
-export const MAX_PARALLEL_DISTANCE_M = 25;
+const MAX_PARALLEL_DISTANCE_M = 25;
 /** Further from the street than this, a path inside a park or a square belongs to that area. */
 const MAX_SIDEWALK_DISTANCE_M = 15;
 const MAX_PARALLEL_ANGLE_DEG = 30;

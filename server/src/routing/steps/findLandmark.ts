@@ -1,7 +1,7 @@
 import type { LatLon } from '@northstep/core';
 import type { NearbyFeature, Surroundings } from '../surroundings/Surroundings';
 
-export const MAX_LANDMARK_DISTANCE_M = 30;
+const MAX_LANDMARK_DISTANCE_M = 30;
 /** A shop front is noticed from about half as far as a named building or a monument. */
 const SHOP_DISTANCE_FACTOR = 2;
 

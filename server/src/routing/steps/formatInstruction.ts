@@ -5,9 +5,9 @@ import type { Wording } from './chooseWordings';
 import { isWayLabel, type Label } from './describeSegments';
 import { getSide } from './findForkSide';
 
-export const MIN_FULL_TURN_DEG = 50;
-export const MIN_SHARP_TURN_DEG = 130;
-export const MIN_U_TURN_DEG = 170;
+const MIN_FULL_TURN_DEG = 50;
+const MIN_SHARP_TURN_DEG = 130;
+const MIN_U_TURN_DEG = 170;
 
 /** Whether the traveller changes onto a way or is already on it. */
 type Motion = 'join' | 'follow';

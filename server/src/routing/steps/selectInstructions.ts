@@ -10,6 +10,7 @@ import { selectCrossing } from './selectCrossing';
 
 /** "Continue onto X" is not worth a step when the next decision point follows sooner than this. */
 const MIN_CONTINUE_LENGTH_M = 50;
+const MIN_UNNAMED_CONTINUE_LENGTH_M = 100;
 /** An unnamed step this short takes the name of the way that it continues into. */
 const MAX_LEAD_IN_LENGTH_M = 45;
 const DEPARTURE_WINDOW_M = 20;
@@ -109,7 +110,8 @@ export function selectInstructions(
         !point.corners[0] &&
         action.crossing.streetName !== labelAfter?.name);
     const isMinor = isStraightOn && !point.isRequired;
-    if (!action || (isMinor && nextPoint && legEndM - point.endM < MIN_CONTINUE_LENGTH_M)) {
+    const minLegM = labelAfter ? MIN_CONTINUE_LENGTH_M : MIN_UNNAMED_CONTINUE_LENGTH_M;
+    if (!action || (isMinor && nextPoint && legEndM - point.endM < minLegM)) {
       continue;
     }
     const isCrossing = action.type === 'cross';
@@ -120,5 +122,6 @@ export function selectInstructions(
       label: isCrossing && action.isWholeStep ? null : labelAfter,
     });
   }
-  return mergeLeadIns(analysis, instructions);
+  // A route that starts on stairs has no departure before them.
+  return mergeLeadIns(analysis, instructions.slice(instructions[1]?.vertexIndex === 0 ? 1 : 0));
 }

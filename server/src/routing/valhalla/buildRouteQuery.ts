@@ -7,9 +7,9 @@ import {
 } from '@northstep/core';
 
 /** Reaches a path from the middle of a lake or a forest, and a road from a pedestrian zone. */
-export const MAX_SNAP_DISTANCE_M = 1000;
+const MAX_SNAP_DISTANCE_M = 1000;
 /** Outside the extract the nearest known way is not the nearest way. */
-export const MAX_UNCOVERED_SNAP_DISTANCE_M = 100;
+const MAX_UNCOVERED_SNAP_DISTANCE_M = 100;
 
 /** A way that connects to fewer nodes is an island, such as a courtyard or a platform. */
 const MIN_REACHABLE_NODE_COUNT = 100;
