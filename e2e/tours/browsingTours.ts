@@ -69,6 +69,23 @@ export const BROWSING_TOURS: Tour[] = [
     },
   },
   {
+    name: 'location-approximate',
+    conditions: { locationPermission: 'approximate' },
+    async run({ page, inspectState }) {
+      await waitForText(page, 'Precise location is off');
+      await inspectState('map');
+    },
+  },
+  {
+    name: 'location-off',
+    async run({ app, page, inspectState }) {
+      await app.startWalk();
+      await page.evaluate(() => window.preview.simulator.setLocationEnabled(false));
+      await waitForText(page, 'Location is off');
+      await inspectState('navigation');
+    },
+  },
+  {
     name: 'location-denied',
     conditions: { locationPermission: 'blocked' },
     async run({ app, page, inspectState }) {

@@ -2,6 +2,8 @@ import { buildPath, computeDestination, decodePolyline, interpolatePoint } from 
 import { DESTINATION_CAFE } from '@northstep/dev/town/landmarks';
 import { pressButton, waitForText, type Tour } from './Tour';
 
+const REROUTE_INTERVAL_MS = 20_000;
+
 export const NAVIGATION_TOURS: Tour[] = [
   {
     name: 'routes',
@@ -25,15 +27,15 @@ export const NAVIGATION_TOURS: Tour[] = [
   {
     name: 'navigation',
     async run({ app, page, inspectState }) {
-      const path = buildPath(decodePolyline((await app.startWalk()).polyline));
-      const moveTo = (offsetM: number) => app.phone.setPosition(interpolatePoint(path, offsetM));
+      const { polyline, steps } = await app.startWalk();
+      const path = buildPath(decodePolyline(polyline));
       await inspectState('opening');
-      await app.phone.followDrawnRoute(12);
-      await page
-        .getByTestId('guidance-banner')
-        .getByText(/^\d+ m$/)
-        .waitFor();
-      await moveTo(path.lengthM / 4);
+      const turnOffsetM = steps[0]!.distanceM;
+      await app.clock.pause();
+      await app.sendFixes(
+        [0.25, 0.5, 0.75].map(ratio => interpolatePoint(path, turnOffsetM * ratio)),
+      );
+      await app.clock.resume();
       await inspectState('following');
 
       await pressButton(page, 'Fit route');
@@ -41,13 +43,14 @@ export const NAVIGATION_TOURS: Tour[] = [
       await inspectState('fit-route');
       await page.evaluate(
         point => window.preview.simulator.setPosition(point, 80),
-        interpolatePoint(path, path.lengthM / 4 + 20),
+        interpolatePoint(path, turnOffsetM * 0.85),
       );
       await waitForText(page, /^Weak GPS/);
       await inspectState('weak-gps');
-      await moveTo(path.lengthM / 4 + 30);
+      await app.phone.setPosition(interpolatePoint(path, turnOffsetM));
+      await waitForText(page, 'Now');
       await pressButton(page, 'Expand steps');
-      await inspectState('steps');
+      await inspectState('now-and-steps');
       await app.phone.setPosition(DESTINATION_CAFE);
       await app.navigation.arrivedHeading.waitFor();
       await inspectState('arrived');
@@ -78,6 +81,14 @@ export const NAVIGATION_TOURS: Tour[] = [
       await inspectState('rerouting');
       await waitForText(page, 'Off route');
       await inspectState('offline');
+      await page.route('**/api/routes?*', route => route.fulfill({ status: 503 }));
+      await app.clock.skipTime(REROUTE_INTERVAL_MS);
+      await waitForText(page, 'Couldn’t reroute yet');
+      await inspectState('refused');
+      // A link leaves Navigation as Android's back button does.
+      await page.evaluate(url => window.preview.openUrl(url), `geo:${origin.lat},${origin.lon}`);
+      await waitForText(page, 'Stop navigation?');
+      await inspectState('stop-dialog');
     },
   },
 ];

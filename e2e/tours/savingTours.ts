@@ -49,6 +49,22 @@ export const SAVING_TOURS: Tour[] = [
     },
   },
   {
+    name: 'storage-full',
+    async run({ app, page, inspectState }) {
+      await app.openWalkDetails();
+      await app.phone.updateDevice({ isStorageFull: true });
+      await pressButton(page, 'Save Route');
+      await waitForText(page, /^Couldn’t save/);
+      await inspectState('toast');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Close');
+      await app.savedRoutes.open();
+      await waitForText(page, 'Not saved yet');
+      await inspectState('unsaved-route');
+    },
+  },
+  {
     name: 'long-name',
     async run({ app, page, inspectState }) {
       const { lat, lon } = DESTINATION_CAFE;
