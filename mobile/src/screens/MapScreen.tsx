@@ -1,6 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/common/Button';
 import { LocationNotice } from '../components/guidance/LocationNotice';
@@ -61,10 +61,15 @@ export function MapScreen() {
         {!hasSheet && (
           <View pointerEvents="box-none" style={styles.controls}>
             <BrowseControls />
-            <View pointerEvents="box-none" style={styles.notices} onLayout={handleNoticesLayout}>
+            <ScrollView
+              bounces={false}
+              style={styles.noticeArea}
+              contentContainerStyle={styles.notices}
+              onLayout={handleNoticesLayout}
+            >
               <ResumeCard />
               <LocationNotice />
-            </View>
+            </ScrollView>
           </View>
         )}
         {!place && categoryRequest && isCategoryAreaStale && (
@@ -94,6 +99,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   placeBody: { marginTop: spacing.sm },
   controls: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
-  notices: { gap: spacing.sm, paddingVertical: spacing.sm },
+  // Scrolls on a small screen with large text. The negative margin keeps the cards' shadows unclipped.
+  noticeArea: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  notices: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   searchAreaButton: { alignSelf: 'center', boxShadow: shadows.floating },
 });

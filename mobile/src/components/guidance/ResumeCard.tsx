@@ -29,7 +29,8 @@ export function ResumeCard() {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { fontScale } = useAccessibility();
+  // With large text, a smaller title and no badge keep the button in view on a small screen.
+  const isTextLarge = useAccessibility().fontScale >= LARGE_FONT_SCALE;
   const offer = useAppSelector(selectResumeOffer);
   const status = useAppSelector(selectLocationStatus);
   if (!offer) {
@@ -45,9 +46,9 @@ export function ResumeCard() {
   return (
     <View style={styles.card}>
       <View style={styles.header}>
-        {fontScale < LARGE_FONT_SCALE && <IconBadge icon={TRAVEL_MODE_ICONS[route.mode]} />}
+        {!isTextLarge && <IconBadge icon={TRAVEL_MODE_ICONS[route.mode]} />}
         <View style={styles.texts}>
-          <AppText role="heading" variant="cardTitle">
+          <AppText role="heading" variant={isTextLarge ? 'label' : 'cardTitle'}>
             {TITLES[route.mode]}
           </AppText>
           <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
