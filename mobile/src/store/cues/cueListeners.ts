@@ -37,7 +37,7 @@ export function startCueListeners(startListening: StartAppListening): void {
       const context = selectCueContext(getState());
       const cue = context && buildRepeatCue(context);
       if (cue && !(await dispatch(deliverCue(cue)))) {
-        dispatch(toastShown({ kind: 'success', message: cue.text }));
+        dispatch(toastShown({ kind: 'info', message: cue.text }));
       }
     },
   });
