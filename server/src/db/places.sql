@@ -63,7 +63,9 @@ SELECT
     WHEN category IN ('town', 'aerodrome') THEN 0.8
     WHEN category IN ('village', 'suburb', 'borough', 'station') THEN 0.6
     -- A chain's branches must not differ in prominence, because distance alone orders them.
-    WHEN tags ?| ARRAY['wikidata', 'wikipedia'] AND NOT tags ?| ARRAY['brand', 'shop'] THEN 0.5
+    WHEN tags ?| ARRAY['wikidata', 'wikipedia'] AND NOT tags ?| ARRAY['brand', 'shop']
+      AND count(*) FILTER (WHERE tags ? 'amenity') OVER (PARTITION BY lower(named_features.name)) < 5
+      THEN 0.5
     WHEN category IN (
       'museum', 'attraction', 'hospital', 'university', 'mall', 'stadium', 'zoo', 'theatre', 'park',
       'square', 'castle', 'townhall', 'ferry_terminal', 'bus_station', 'quarter', 'neighbourhood'
