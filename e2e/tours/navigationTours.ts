@@ -1,4 +1,10 @@
-import { buildPath, computeDestination, decodePolyline, interpolatePoint } from '@northstep/core';
+import {
+  buildPath,
+  computeBearingDeg,
+  computeDestination,
+  decodePolyline,
+  interpolatePoint,
+} from '@northstep/core';
 import { DESTINATION_CAFE } from '@northstep/dev/town/landmarks';
 import { pressButton, waitForText, type Tour } from './Tour';
 
@@ -29,6 +35,9 @@ export const NAVIGATION_TOURS: Tour[] = [
     async run({ app, page, inspectState }) {
       const { polyline, steps } = await app.startWalk();
       const path = buildPath(decodePolyline(polyline));
+      await app.phone.setCompassHeading(
+        computeBearingDeg(path.points[0]!, interpolatePoint(path, 50)),
+      );
       await inspectState('opening');
       const turnOffsetM = steps[0]!.distanceM;
       await app.clock.pause();

@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
   // Scrolls on a small screen with large text. The negative margin keeps the cards' shadows unclipped.
   noticeArea: { flexGrow: 0, marginHorizontal: -spacing.lg },
   notices: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  searchAreaButton: { alignSelf: 'center', boxShadow: shadows.floating },
+  searchAreaButton: { alignSelf: 'center', marginTop: spacing.sm, boxShadow: shadows.floating },
 });

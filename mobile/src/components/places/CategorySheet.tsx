@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
   title: { flexShrink: 1 },
