@@ -3,22 +3,25 @@ import { listCorners } from '../utils/bounds';
 import { appStarted } from './actions';
 import {
   BROWSE_ZOOM,
+  browsingCleared,
   PLACE_ZOOM,
   categorySearched,
   selectCategoryRequest,
   framingRequested,
   openingViewFramed,
   selectIsOpeningView,
+  selectSelectedPlace,
 } from './browseSlice';
 import { connectionChanged } from './deviceSlice';
 import { geoQueries } from './geoQueries';
+import { sessionStarted, sessionStopped } from './guidance/actions';
 import { selectLastFix } from './guidance/locationSlice';
 import type { StartAppListening } from './types';
 
 /** Category results are framed with this many of the nearest places in view. */
 const FRAMED_PLACE_COUNT = 8;
 
-/** Frames the Map: on the covered area, then on the first fix, and on category results. */
+/** Frames the Map: on the covered area, the first fix, category results, and the user after a trip. */
 export function startBrowseListeners(startListening: StartAppListening): void {
   startListening({
     matcher: isAnyOf(appStarted, connectionChanged),
@@ -49,6 +52,24 @@ export function startBrowseListeners(startListening: StartAppListening): void {
       if (places.length > 0 && selectCategoryRequest(getState()) === request) {
         const points = [request.near, ...places.slice(0, FRAMED_PLACE_COUNT)];
         dispatch(framingRequested({ points, maxZoom: PLACE_ZOOM }));
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: sessionStarted,
+    effect(_action, { dispatch }) {
+      dispatch(browsingCleared());
+    },
+  });
+
+  startListening({
+    actionCreator: sessionStopped,
+    effect(_action, { dispatch, getState }) {
+      const fix = selectLastFix(getState());
+      // A place that a link opened during the session keeps its framing.
+      if (fix && !selectSelectedPlace(getState())) {
+        dispatch(framingRequested({ points: [fix], maxZoom: BROWSE_ZOOM }));
       }
     },
   });

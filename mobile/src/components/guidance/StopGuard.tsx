@@ -21,9 +21,15 @@ export function StopGuard() {
     store.dispatch(sessionStopped());
   }
 
-  usePreventRemove(hasSession, () =>
-    selectIsNavigating(store.getState()) ? setIsConfirming(true) : stopSession(),
-  );
+  usePreventRemove(hasSession, () => {
+    if (selectIsNavigating(store.getState())) {
+      // A link can put Search above this screen, and a covered screen cannot present a Dialog.
+      navigation.popTo('Navigation');
+      setIsConfirming(true);
+    } else {
+      stopSession();
+    }
+  });
 
   useEffect(() => {
     if (!hasSession) {

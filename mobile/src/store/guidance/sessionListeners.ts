@@ -4,11 +4,10 @@ import { CAMERA_PAUSE_MS } from '../../guidance/camera';
 import { NAVIGATION_PROFILE } from '../../guidance/fixFilter';
 import { ARRIVAL_RADIUS_M } from '../../guidance/progress';
 import type { Unsubscribe } from '../../services/device';
-import { BROWSE_ZOOM, browsingCleared, framingRequested } from '../browseSlice';
 import type { AppThunk, RootState, StartAppListening } from '../types';
 import { sessionArrived, sessionRerouted, sessionStarted, sessionStopped } from './actions';
 import { bindResource } from './bindResource';
-import { selectCourseDeg, selectLastFix } from './locationSlice';
+import { selectCourseDeg } from './locationSlice';
 import { requestPreciseFix } from './locationThunks';
 import {
   selectDeviation,
@@ -99,18 +98,6 @@ export function startSessionListeners(startListening: StartAppListening): void {
       selectHasArrived(state) && !selectHasArrived(previousState),
     effect(_action, { dispatch }) {
       dispatch(sessionArrived());
-    },
-  });
-
-  // The Map returns on the user, without the search that led to the trip.
-  startListening({
-    actionCreator: sessionStopped,
-    effect(_action, { dispatch, getState }) {
-      dispatch(browsingCleared());
-      const fix = selectLastFix(getState());
-      if (fix) {
-        dispatch(framingRequested({ points: [fix], maxZoom: BROWSE_ZOOM }));
-      }
     },
   });
 
