@@ -43,21 +43,14 @@ export function formatDuration(durationSec: number): string {
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
 }
 
-const DATE_FORMAT = new Intl.DateTimeFormat('en-GB', {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-});
-const CLOCK_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
-
 /** Returns "10 Jan 2027". */
 export function formatDate(date: Date): string {
-  return DATE_FORMAT.format(date);
+  return date.toLocaleDateString('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
 }
 
-/** Uses the 12-hour or 24-hour clock of the phone's locale. */
+/** Uses the phone's locale and current time zone. A shared Intl.DateTimeFormat keeps its first zone. */
 export function formatClockTime(date: Date): string {
-  return CLOCK_FORMAT.format(date);
+  return date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
 }
 
 /** Joins the parts that are present with a middle dot. */

@@ -17,7 +17,7 @@ const buildPosition = coords => ({
 const emitPosition = coords => Geolocation.watchPosition.mock.lastCall[0](buildPosition(coords));
 const EXPECTED_FIX = { lat: 60.17, lon: 24.95, accuracyM: 8, headingDeg: 90, ts: 1000 };
 
-describeEachPlatform(() => {
+describeEachPlatform(os => {
   test.each([
     [BROWSING, { android: 'balanced', ios: 'hundredMeters' }, 25, 10_000],
     [NAVIGATION, { android: 'high', ios: 'best' }, 5, 2000],
@@ -67,7 +67,7 @@ describeEachPlatform(() => {
     expect(await createLocationService().getPreciseFix()).toEqual(EXPECTED_FIX);
     expect(Geolocation.getCurrentPosition.mock.lastCall[2]).toEqual({
       accuracy: { android: 'high', ios: 'nearestTenMeters' },
-      timeout: 10_000,
+      timeout: os === 'ios' ? 4000 : 10_000,
       maximumAge: 2000,
       showLocationDialog: false,
       forceRequestLocation: true,
@@ -110,4 +110,28 @@ test.each([
   Geolocation.watchPosition.mock.lastCall[1]({ code, message });
 
   expect(onError.mock.lastCall[0].reason).toBe(expectedReason);
+});
+
+describe('a precise fix on iOS', () => {
+  beforeEach(() => setPlatform('ios'));
+
+  test('accepts an accuracy of 100 m when 10 m is out of reach, as indoors', async () => {
+    Geolocation.getCurrentPosition.mockImplementation((resolve, reject, { accuracy }) =>
+      accuracy.ios === 'hundredMeters'
+        ? resolve(buildPosition({ accuracy: 65 }))
+        : reject({ code: 3 }),
+    );
+
+    expect(await createLocationService().getPreciseFix()).toMatchObject({ accuracyM: 65 });
+  });
+
+  test('is not requested again without permission', async () => {
+    Geolocation.getCurrentPosition.mockImplementation((_resolve, reject) => reject({ code: 1 }));
+
+    await createLocationService()
+      .getPreciseFix()
+      .catch(() => {});
+
+    expect(Geolocation.getCurrentPosition).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,5 +1,6 @@
 import './mockLibraries';
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createNetworkService } from '../../../src/services/native/network';
 import { describeEachPlatform } from './platforms';
 
@@ -8,6 +9,14 @@ describeEachPlatform(() => {
     createNetworkService();
 
     expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+  });
+
+  test('reads the state again on return to the foreground', () => {
+    createNetworkService().watchConnection(jest.fn());
+
+    AppState.addEventListener.mock.lastCall[1]('active');
+
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
   });
 
   test.each([

@@ -168,6 +168,17 @@ describe('rerouting', () => {
     expect(app.select(selectActiveRoute).id).toBe('detour');
   });
 
+  test('ignores an offline state in the background, where it may be out of date', async () => {
+    const app = await launchSession();
+    app.services.geoApi.planRoutes.mockResolvedValue([detourRoute]);
+    app.services.events.connection.emit(false);
+    app.services.events.foreground.emit(false);
+
+    await leaveRoute(app);
+
+    expect(app.select(selectActiveRoute).id).toBe('detour');
+  });
+
   test('matches a car 83 m along a route whose reply took 6 s at 50 km/h', async () => {
     const app = await launchSession(buildRoute({ mode: 'car' }));
     const speedMps = 50 / 3.6;

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import Geolocation, {
   PositionError,
+  type AccuracyIOS,
   type GeoError,
   type GeoPosition,
 } from 'react-native-geolocation-service';
@@ -8,7 +9,9 @@ import { LocationError, type Fix, type LocationService } from '../location';
 import { readLocationPermission, requestLocationPermission } from './locationPermission';
 
 export const PRECISE_FIX_TIMEOUT_MS = 10_000;
-export const PRECISE_FIX_MAX_AGE_MS = 2000;
+const PRECISE_FIX_MAX_AGE_MS = 2000;
+/** The part of PRECISE_FIX_TIMEOUT_MS that iOS may spend on reaching an accuracy of 10 m. */
+const IOS_REFINEMENT_TIMEOUT_MS = 4000;
 
 const PLATFORM_ACCURACIES = {
   balanced: { android: 'balanced', ios: 'hundredMeters' },
@@ -43,6 +46,37 @@ function toLocationError({ code, message }: GeoError): LocationError {
       ? code === PositionError.POSITION_UNAVAILABLE
       : message === IOS_DISABLED_MESSAGE;
   return new LocationError(isDisabled ? 'disabled' : 'unavailable');
+}
+
+function requestFix(iosAccuracy: AccuracyIOS, timeoutMs: number): Promise<Fix> {
+  return new Promise((resolve, reject) => {
+    Geolocation.getCurrentPosition(
+      position => resolve(toFix(position)),
+      error => reject(toLocationError(error)),
+      {
+        ...PROVIDER_OPTIONS,
+        accuracy: { android: 'high', ios: iosAccuracy },
+        timeout: timeoutMs,
+        maximumAge: PRECISE_FIX_MAX_AGE_MS,
+      },
+    );
+  });
+}
+
+/** Android answers with its first fix. iOS withholds a fix until it has the requested accuracy. */
+async function getPreciseFix(): Promise<Fix> {
+  if (Platform.OS === 'android') {
+    return requestFix('nearestTenMeters', PRECISE_FIX_TIMEOUT_MS);
+  }
+  try {
+    return await requestFix('nearestTenMeters', IOS_REFINEMENT_TIMEOUT_MS);
+  } catch (error) {
+    if (error instanceof LocationError && error.reason === 'unavailable') {
+      // Indoors, only Wi-Fi positions are available.
+      return requestFix('hundredMeters', PRECISE_FIX_TIMEOUT_MS - IOS_REFINEMENT_TIMEOUT_MS);
+    }
+    throw error;
+  }
 }
 
 export function createLocationService(): LocationService {
@@ -90,19 +124,6 @@ export function createLocationService(): LocationService {
       };
     },
 
-    getPreciseFix: () =>
-      new Promise((resolve, reject) => {
-        Geolocation.getCurrentPosition(
-          position => resolve(toFix(position)),
-          error => reject(toLocationError(error)),
-          {
-            ...PROVIDER_OPTIONS,
-            // With `best`, iOS refines the fix for about 10 s before it answers.
-            accuracy: { android: 'high', ios: 'nearestTenMeters' },
-            timeout: PRECISE_FIX_TIMEOUT_MS,
-            maximumAge: PRECISE_FIX_MAX_AGE_MS,
-          },
-        );
-      }),
+    getPreciseFix,
   };
 }

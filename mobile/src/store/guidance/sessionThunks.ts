@@ -1,7 +1,7 @@
 import type { LatLon, RouteOption } from '@northstep/core';
 import { GeoApiError } from '../../services/GeoApi';
 import { applyTripPlaces } from '../../utils/routes';
-import { selectIsConnected } from '../deviceSlice';
+import { selectIsConnected, selectIsForeground } from '../deviceSlice';
 import { selectSettings } from '../settingsSlice';
 import type { AppThunk } from '../types';
 import type { RerouteFailure } from './sessionSlice';
@@ -15,7 +15,8 @@ export function replanRoute(
   headingDeg: number | null,
 ): AppThunk<Promise<ReplanResult>> {
   return async (_dispatch, getState, { geoApi }) => {
-    if (!selectIsConnected(getState())) {
+    // iOS may not report a regained connection in the background, so the request decides there.
+    if (selectIsForeground(getState()) && !selectIsConnected(getState())) {
       return { failure: 'no_connection' };
     }
     const { avoidStairs, preferLit } = selectSettings(getState());
