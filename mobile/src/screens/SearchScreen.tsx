@@ -1,5 +1,6 @@
 import type { Place } from '@northstep/core';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useCallback } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
@@ -29,17 +30,20 @@ export function SearchScreen({ navigation, route }: RootScreenProps<'Search'>) {
   const search = usePlaceSearch(query);
   const isLargeText = useIsLargeText();
 
-  function selectPlace(place: Place) {
-    dispatch(recentSearchAdded({ query: place.name, placeId: place.id }));
-    if (target === 'map') {
-      dispatch(browsingCleared());
-      dispatch(placeSelected(place));
-      navigation.popTo('Tabs', { screen: 'Map' });
-    } else {
-      dispatch(tripEndChanged({ end: target, place }));
-      navigation.goBack();
-    }
-  }
+  const selectPlace = useCallback(
+    (place: Place) => {
+      dispatch(recentSearchAdded({ query: place.name, placeId: place.id }));
+      if (target === 'map') {
+        dispatch(browsingCleared());
+        dispatch(placeSelected(place));
+        navigation.popTo('Tabs', { screen: 'Map' });
+      } else {
+        dispatch(tripEndChanged({ end: target, place }));
+        navigation.goBack();
+      }
+    },
+    [dispatch, navigation, target],
+  );
 
   function selectCurrentLocation(end: TripEnd) {
     dispatch(tripEndChanged({ end, place: null }));

@@ -1,4 +1,5 @@
 import { computeDistanceM, type LatLon, type Place } from '@northstep/core';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppSelector } from '../../store/hooks';
@@ -19,7 +20,13 @@ interface PlaceRowProps {
   onPress: (place: Place) => void;
 }
 
-export function PlaceRow({ place, referencePoint, query, onPress }: PlaceRowProps) {
+/** Memoized, so that a keystroke in Search does not render the rows. */
+export const PlaceRow = memo(function PlaceRowComponent({
+  place,
+  referencePoint,
+  query,
+  onPress,
+}: PlaceRowProps) {
   const units = useAppSelector(selectUnits);
   const isLargeText = useIsLargeText();
   const distance = referencePoint && formatDistance(computeDistanceM(referencePoint, place), units);
@@ -56,7 +63,7 @@ export function PlaceRow({ place, referencePoint, query, onPress }: PlaceRowProp
       </View>
     </ListRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
