@@ -1,7 +1,4 @@
-export interface TextBox {
-  width: number;
-  height: number;
-}
+import type { Size } from '../utils/dimensions';
 
 /** A renderer ends the text with an ellipsis after `maxLineCount` lines. */
 export interface TextFit {
@@ -52,7 +49,7 @@ function estimateLineCount(text: string, lineWidthEm: number): number {
  * Returns the largest font size, down to MIN_FONT_SIZE_PT, at which each of `texts` fits `box`.
  * It estimates, because neither the PDF printer nor the view capture can measure text beforehand.
  */
-export function fitText(texts: readonly string[], box: TextBox, maxFontSize: number): TextFit {
+export function fitText(texts: readonly string[], box: Size, maxFontSize: number): TextFit {
   for (let fontSize = maxFontSize; ; fontSize -= FONT_SIZE_STEP_PT) {
     const lineHeight = fontSize * LINE_HEIGHT_RATIO;
     const maxLineCount = Math.floor(box.height / lineHeight);

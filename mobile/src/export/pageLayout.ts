@@ -1,10 +1,10 @@
+import { A4_SIZE_PT } from '../utils/dimensions';
 import { fitText, type TextFit } from './fitText';
 import { MAP_ASPECT_RATIO, type PageStep, type RoutePage } from './routePage';
 
-export const A4_SIZE_PT = { width: 595, height: 842 };
 export const IMAGE_SCALE = 2;
 export const MAX_PAGE_ROW_COUNT = 25;
-export const MAX_SINGLE_COLUMN_ROW_COUNT = 10;
+const MAX_SINGLE_COLUMN_ROW_COUNT = 10;
 
 /** Dimensions that the HTML and the native view share. The sections stack with `gap` between them. */
 export const PAGE_METRICS_PT = {

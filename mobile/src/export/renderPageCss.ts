@@ -1,6 +1,7 @@
 import { lightPalette as colors } from '../styles/palettes';
+import { A4_SIZE_PT } from '../utils/dimensions';
 import type { TextFit } from './fitText';
-import { A4_SIZE_PT, PAGE_METRICS_PT as metrics, type PageLayout } from './pageLayout';
+import { PAGE_METRICS_PT as metrics, type PageLayout } from './pageLayout';
 
 function renderTextFit({ fontSize, lineHeight, maxLineCount }: TextFit): string {
   return `font-size: ${fontSize}pt; line-height: ${lineHeight}pt; overflow: hidden;

@@ -1,5 +1,6 @@
 import { decodePolyline } from '@northstep/core';
-import { computeScreenOffset, type ViewportSize } from '../utils/mapCamera';
+import { computeRange, type Size } from '../utils/dimensions';
+import { computeScreenOffset } from '../utils/mapCamera';
 
 export const OUTLINE_STROKE_WIDTH = 3;
 export const OUTLINE_END_RADIUS = 3.5;
@@ -20,32 +21,23 @@ export interface RouteOutline {
   end: Position;
 }
 
-function measureAxis(positions: Position[], axis: keyof Position) {
-  const min = positions.reduce((value, position) => Math.min(value, position[axis]), Infinity);
-  const max = positions.reduce((value, position) => Math.max(value, position[axis]), -Infinity);
-  return { middle: (min + max) / 2, extent: max - min };
-}
-
-export function computeRouteOutline(
-  polyline: string,
-  { width, height }: ViewportSize,
-): RouteOutline {
+export function computeRouteOutline(polyline: string, { width, height }: Size): RouteOutline {
   const points = decodePolyline(polyline);
   const offsets = points.map(point => computeScreenOffset({ center: points[0]!, zoom: 0 }, point));
-  const xAxis = measureAxis(offsets, 'x');
-  const yAxis = measureAxis(offsets, 'y');
+  const xRange = computeRange(offsets.map(({ x }) => x));
+  const yRange = computeRange(offsets.map(({ y }) => y));
   const marginSum = 2 * MARGIN_RATIO * Math.min(width, height);
   const fittedScale = Math.min(
-    (width - marginSum) / xAxis.extent,
-    (height - marginSum) / yAxis.extent,
+    (width - marginSum) / xRange.extent,
+    (height - marginSum) / yRange.extent,
   );
   // A route whose vertices coincide has no extent.
   const scale = Number.isFinite(fittedScale) ? fittedScale : 0;
 
   const roundToHalf = (value: number) => Math.round(value * 2) / 2;
   const positions = offsets.map(({ x, y }) => ({
-    x: roundToHalf(width / 2 + (x - xAxis.middle) * scale),
-    y: roundToHalf(height / 2 + (y - yAxis.middle) * scale),
+    x: roundToHalf(width / 2 + (x - xRange.middle) * scale),
+    y: roundToHalf(height / 2 + (y - yRange.middle) * scale),
   }));
   const vertices = positions
     .map(({ x, y }) => `${x} ${y}`)

@@ -9,8 +9,8 @@ import {
 import { model } from 'geomagnetism';
 
 export const AHEAD_LINE_LENGTH_M = 10;
-export const MIN_COURSE_DISTANCE_M = 3;
-export const MIN_HEADING_CHANGE_DEG = 15;
+const MIN_COURSE_DISTANCE_M = 3;
+const MIN_HEADING_CHANGE_DEG = 15;
 
 /** The direction of travel between the last two fixes that were far enough apart. */
 export interface Course {

@@ -3,11 +3,11 @@ import type { MapCamera } from '../services/map';
 import { computeMetersPerPoint, computeScreenOffset } from '../utils/mapCamera';
 import { AHEAD_LINE_LENGTH_M } from './bearing';
 
-export const RECENTER_HALF_SCREEN_RATIO = 0.3;
+const RECENTER_HALF_SCREEN_RATIO = 0.3;
 export const CAMERA_PAUSE_MS = 10_000;
 
 /** On-screen length of the ahead line at the zoom where navigation opens. */
-export const AHEAD_LINE_LENGTH_PT: Record<TravelMode, number> = { walk: 35, bike: 18, car: 6 };
+const AHEAD_LINE_LENGTH_PT: Record<TravelMode, number> = { walk: 35, bike: 18, car: 6 };
 
 export function computeNavigationZoom(mode: TravelMode, lat: number): number {
   const metersPerPoint = AHEAD_LINE_LENGTH_M / AHEAD_LINE_LENGTH_PT[mode];

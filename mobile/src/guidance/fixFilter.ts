@@ -13,7 +13,7 @@ export const NAVIGATION_PROFILE: LocationProfile = {
   minIntervalMs: 2_000,
 };
 
-export const MAX_ACCURACY_M = 50;
+const MAX_ACCURACY_M = 50;
 
 export function isAccurateFix({ accuracyM }: Fix): boolean {
   return accuracyM <= MAX_ACCURACY_M;

@@ -3,11 +3,11 @@ import type { RouteProgress } from './progress';
 import type { RouteGeometry } from './routeGeometry';
 
 /** The opening instruction stays until the user has covered this much of the route. */
-export const SET_OFF_DISTANCE_M = 10;
+const SET_OFF_DISTANCE_M = 10;
 /** The user is at a corner within this distance before or after it. */
 export const CORNER_DISTANCE_M = 5;
 /** A second maneuver this soon after the first is announced with it: about 40 s on foot. */
-export const CLOSE_MANEUVER_DISTANCE_M: Record<TravelMode, number> = {
+const CLOSE_MANEUVER_DISTANCE_M: Record<TravelMode, number> = {
   walk: 50,
   bike: 100,
   car: 200,
@@ -26,7 +26,10 @@ export interface Instruction {
   thenStep: Step | null;
 }
 
-export interface Remaining {
+/** Why the instruction does not apply: the user is not on the route. */
+export type Deviation = 'joining' | 'rerouting' | 'no_connection' | 'refused';
+
+interface Remaining {
   distanceM: number;
   durationSec: number;
 }

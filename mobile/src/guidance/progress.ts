@@ -10,10 +10,10 @@ import {
 } from './matching';
 import { findNearbyProjections, type RouteGeometry, type StepGeometry } from './routeGeometry';
 
-export const STEP_RADIUS_M = 15;
+const STEP_RADIUS_M = 15;
 export const ARRIVAL_RADIUS_M = 20;
 export const OFF_ROUTE_DISTANCE_M = 40;
-export const OFF_ROUTE_FIX_COUNT = 3;
+const OFF_ROUTE_FIX_COUNT = 3;
 
 /** The step radius applies once the next step's start is this near along the route. */
 const STEP_APPROACH_M = 20;

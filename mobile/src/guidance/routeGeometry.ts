@@ -2,6 +2,8 @@ import {
   buildPath,
   decodePolyline,
   findSegmentIndex,
+  interpolatePoint,
+  projectOntoPath,
   projectOntoSegment,
   type LatLon,
   type Path,
@@ -52,6 +54,10 @@ export function findNearbyProjections(path: Path, point: LatLon, radiusM: number
     }
   }
   return projections;
+}
+
+export function findNearestPoint({ path }: RouteGeometry, point: LatLon): LatLon {
+  return interpolatePoint(path, projectOntoPath(path, point).offsetM);
 }
 
 /** Returns the item with the lowest cost, or null for an empty array. */

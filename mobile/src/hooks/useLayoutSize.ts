@@ -1,10 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../utils/dimensions';
 
 /** Returns a view's size, which is 0 × 0 before its first layout, and its `onLayout` handler. */
 export function useLayoutSize(): [Size, (event: LayoutChangeEvent) => void] {

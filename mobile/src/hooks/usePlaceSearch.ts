@@ -8,7 +8,7 @@ import { useAppStore } from '../store/hooks';
 import type { RootState } from '../store/types';
 import { useDebouncedValue } from './useDebouncedValue';
 
-export const SEARCH_DEBOUNCE_MS = 400;
+const SEARCH_DEBOUNCE_MS = 400;
 
 const normalizeQuery = (text: string) => text.trim().slice(0, MAX_QUERY_LENGTH);
 

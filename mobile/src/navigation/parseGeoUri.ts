@@ -1,6 +1,6 @@
 import { latLonSchema, type LatLon } from '@northstep/core';
 
-export type GeoLink =
+type GeoLink =
   { kind: 'point'; point: LatLon; label: string | null } | { kind: 'search'; query: string };
 
 const GEO_URI_PATTERN = /^geo:(?:\/\/)?([^?]*)(?:\?(.*))?$/i;

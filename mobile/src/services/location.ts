@@ -22,7 +22,7 @@ export interface LocationProfile {
 export type LocationPermission = 'granted' | 'approximate' | 'denied' | 'blocked' | 'disabled';
 
 /** `disabled`: location is switched off for the whole phone. */
-export type LocationFailureReason = 'disabled' | 'permission' | 'unavailable';
+type LocationFailureReason = 'disabled' | 'permission' | 'unavailable';
 
 export class LocationError extends Error {
   constructor(readonly reason: LocationFailureReason) {

@@ -5,7 +5,7 @@ import type { Framing } from '../utils/mapCamera';
 export const BROWSE_ZOOM = 16.5;
 export const PLACE_ZOOM = 17.5;
 /** A pan that ends this far from the last category search offers "Search this area". */
-export const SEARCH_AREA_MIN_DISTANCE_M = 150;
+const SEARCH_AREA_MIN_DISTANCE_M = 150;
 
 interface BrowseState {
   selectedPlace: Place | null;

@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-export const MAX_RECENT_SEARCH_COUNT = 20;
+const MAX_RECENT_SEARCH_COUNT = 20;
 
 export const recentSearchSchema = z.object({
   id: z.string(),

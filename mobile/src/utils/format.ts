@@ -1,3 +1,10 @@
+import {
+  computeBearingDeg,
+  computeDistanceM,
+  getCompassDirection,
+  type LatLon,
+} from '@northstep/core';
+
 export type Units = 'metric' | 'imperial';
 
 const METERS_PER_FOOT = 0.3048;
@@ -13,7 +20,7 @@ const UNIT_SCALES = {
   },
 } as const;
 
-export interface RoundedDistance {
+interface RoundedDistance {
   amount: string;
   unit: 'm' | 'km' | 'ft' | 'mi';
 }
@@ -33,6 +40,12 @@ export function roundDistance(distanceM: number, units: Units): RoundedDistance 
 export function formatDistance(distanceM: number, units: Units): string {
   const { amount, unit } = roundDistance(distanceM, units);
   return `${amount} ${unit}`;
+}
+
+/** Returns "200 m northeast". */
+export function formatDirection(from: LatLon, to: LatLon, units: Units): string {
+  const distanceText = formatDistance(computeDistanceM(from, to), units);
+  return `${distanceText} ${getCompassDirection(computeBearingDeg(from, to))}`;
 }
 
 /** Returns "9 min", "1 h 5 min" or "2 h", and at least "1 min". */

@@ -1,5 +1,6 @@
 import { clamp, EARTH_RADIUS_M, wrapDegrees, type LatLon } from '@northstep/core';
 import type { MapCamera } from '../services/map';
+import { computeRange, type Size } from './dimensions';
 
 export const CAMERA_ANIMATION_MS = 300;
 
@@ -15,11 +16,6 @@ const MIN_FIT_SIZE_PT = 40;
 export interface Framing {
   points: LatLon[];
   maxZoom: number;
-}
-
-export interface ViewportSize {
-  width: number;
-  height: number;
 }
 
 const toRadians = (angleDeg: number) => (angleDeg * Math.PI) / 180;
@@ -51,17 +47,8 @@ export function computeScreenOffset({ center, zoom }: MapCamera, point: LatLon) 
   };
 }
 
-function computeRange(values: number[]) {
-  const min = values.reduce((left, right) => Math.min(left, right));
-  const max = values.reduce((left, right) => Math.max(left, right));
-  return { middle: (min + max) / 2, extent: max - min };
-}
-
 /** Returns the camera that shows all of a framing's points, at least one, in the unpadded viewport. */
-export function computeFittedCamera(
-  { points, maxZoom }: Framing,
-  viewport: ViewportSize,
-): MapCamera {
+export function computeFittedCamera({ points, maxZoom }: Framing, viewport: Size): MapCamera {
   // Longitudes are relative to the first point, so that points may lie across the 180th meridian.
   const originLon = points[0]!.lon;
   const xRange = computeRange(points.map(({ lon }) => wrapDegrees(lon - originLon) / 360));

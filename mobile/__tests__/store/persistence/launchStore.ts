@@ -9,7 +9,7 @@ import { createTestServices } from '../../support/createTestServices';
 export const SAVED_ROUTES_KEY = 'northstep.savedRoutes';
 export const STORAGE_ERROR = new Error('disk I/O error');
 
-export const buildRouteTo = (name, overrides = {}) =>
+const buildRouteTo = (name, overrides = {}) =>
   buildRoute({ destination: buildPlace({ id: name, name }), ...overrides });
 
 /** The in-memory storage uses only microtasks, so it is idle after one macrotask. */

@@ -17,7 +17,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 
-export const TOAST_DURATIONS_MS = { success: 3500, info: 7000, error: 7000 };
+const TOAST_DURATIONS_MS = { success: 3500, info: 7000, error: 7000 };
 
 /** Clears the tab bar and the screens' bottom buttons. */
 const BOTTOM_OFFSET_PT = 88;

@@ -10,12 +10,11 @@ import { selectUnits } from '../../store/settingsSlice';
 import type { RootState } from '../../store/types';
 import type { Theme } from '../../styles/theme';
 import { radii, shadows, spacing } from '../../styles/tokens';
-import { formatDistance, formatDuration, joinDetails } from '../../utils/format';
+import { formatDirection, formatDistance, formatDuration, joinDetails } from '../../utils/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconBadge } from '../common/IconBadge';
 import { Title } from '../common/Title';
-import { formatDirection } from './bannerContent';
 import { useGuidanceSelector } from './useGuidanceSelector';
 
 interface ArrivedCardProps {

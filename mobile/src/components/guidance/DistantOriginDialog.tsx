@@ -1,6 +1,7 @@
 import type { RouteOption } from '@northstep/core';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsMountedRef } from '../../hooks/useIsMountedRef';
 import { requestPreciseFix } from '../../store/guidance/locationThunks';
 import { replanRoute } from '../../store/guidance/sessionThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -34,14 +35,7 @@ export function DistantOriginDialog({
   const dispatch = useAppDispatch();
   const units = useAppSelector(selectUnits);
   const [status, setStatus] = useState<'idle' | 'planning' | keyof typeof FAILURE_MESSAGES>('idle');
-  const isOpenRef = useRef(true);
-
-  useEffect(() => {
-    isOpenRef.current = true;
-    return () => {
-      isOpenRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   async function startFromCurrentLocation() {
     setStatus('planning');
@@ -49,7 +43,7 @@ export function DistantOriginDialog({
     const result = fix && (await dispatch(replanRoute(route, fix, null)));
     if (!result || 'failure' in result) {
       setStatus(result?.failure ?? 'no_fix');
-    } else if (isOpenRef.current) {
+    } else if (isMountedRef.current) {
       onStart(result.route, false);
     }
   }

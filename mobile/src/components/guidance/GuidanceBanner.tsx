@@ -6,8 +6,14 @@ import Satellite from 'lucide-react-native/icons/satellite';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { instructionRepeatRequested } from '../../store/guidance/actions';
+import {
+  selectBannerContent,
+  type BannerContent,
+  type BannerWarning,
+} from '../../store/guidance/bannerContent';
 import { useAppDispatch } from '../../store/hooks';
 import type { Theme } from '../../styles/theme';
 import { radii, sizes, spacing } from '../../styles/tokens';
@@ -16,8 +22,6 @@ import { Icon } from '../common/Icon';
 import { Spinner } from '../common/Spinner';
 import { Touchable } from '../common/Touchable';
 import { ManeuverIcon } from '../routes/ManeuverIcon';
-import { selectBannerContent, type BannerContent, type BannerWarning } from './bannerContent';
-import { useGuidanceLayout } from './useGuidanceLayout';
 import { useGuidanceSelector } from './useGuidanceSelector';
 
 const MANEUVER_ICON_SIZE_PT = 56;
@@ -125,7 +129,7 @@ function formatLabel({ title, text, thenStep, warning }: BannerContent): string 
 export function GuidanceBanner() {
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
-  const { isLargeText } = useGuidanceLayout();
+  const isLargeText = useIsLargeText();
   const content = useGuidanceSelector(selectBannerContent, shallowEqual);
   if (!content) {
     return null;

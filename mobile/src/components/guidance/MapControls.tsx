@@ -2,20 +2,20 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { selectIsCameraPaused } from '../../store/guidance/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings, settingsChanged } from '../../store/settingsSlice';
 import { shadows, sizes, spacing } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
-import { useGuidanceLayout } from './useGuidanceLayout';
 import { useGuidanceSelector } from './useGuidanceSelector';
 
 /** The Recenter chip, shown while the camera is paused, and the mute button. */
 export function MapControls({ onRecenter }: { onRecenter: () => void }) {
   const dispatch = useAppDispatch();
   const { isSpeechEnabled } = useAppSelector(selectSettings);
-  const { isLargeText } = useGuidanceLayout();
+  const isLargeText = useIsLargeText();
   const isCameraPaused = useGuidanceSelector(selectIsCameraPaused);
   return (
     <View pointerEvents="box-none" style={styles.row}>

@@ -1,6 +1,8 @@
 import { useEffect, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { selectIsForeground } from '../../store/deviceSlice';
 import { selectRemaining } from '../../store/guidance/selectors';
 import { useAppStore } from '../../store/hooks';
@@ -8,7 +10,6 @@ import { selectUnits } from '../../store/settingsSlice';
 import type { RootState } from '../../store/types';
 import { formatClockTime, formatDistance, formatDuration, joinDetails } from '../../utils/format';
 import { AppText } from '../common/AppText';
-import { useGuidanceLayout } from './useGuidanceLayout';
 import { useGuidanceSelector } from './useGuidanceSelector';
 
 const MINUTE_MS = 60_000;
@@ -36,7 +37,8 @@ export function RemainingSummary() {
   useMinuteRender();
   const durationText = formatDuration(minuteCount * 60);
   const arrivalText = formatClockTime(new Date(Date.now() + minuteCount * MINUTE_MS));
-  const { isLargeText, isNarrow } = useGuidanceLayout();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const details = [distanceText, isLargeText ? arrivalText : `arrive ${arrivalText}`];
   return (
     <View accessible style={styles.container}>

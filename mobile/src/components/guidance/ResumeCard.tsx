@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { useAccessibility } from '../../hooks/useAccessibility';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { sessionStarted } from '../../store/guidance/actions';
 import { selectLocationStatus } from '../../store/guidance/locationSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { resumeDiscarded, selectResumeOffer } from '../../store/resume/resumeSlice';
 import type { Theme } from '../../styles/theme';
-import { LARGE_FONT_SCALE, radii, spacing } from '../../styles/tokens';
+import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { IconBadge } from '../common/IconBadge';
@@ -30,7 +30,7 @@ export function ResumeCard() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   // With large text, a smaller title and no badge keep the button in view on a small screen.
-  const isTextLarge = useAccessibility().fontScale >= LARGE_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const offer = useAppSelector(selectResumeOffer);
   const status = useAppSelector(selectLocationStatus);
   if (!offer) {
@@ -46,9 +46,9 @@ export function ResumeCard() {
   return (
     <View style={styles.card}>
       <View style={styles.header}>
-        {!isTextLarge && <IconBadge icon={TRAVEL_MODE_ICONS[route.mode]} />}
+        {!isLargeText && <IconBadge icon={TRAVEL_MODE_ICONS[route.mode]} />}
         <View style={styles.texts}>
-          <AppText role="heading" variant={isTextLarge ? 'label' : 'cardTitle'}>
+          <AppText role="heading" variant={isLargeText ? 'label' : 'cardTitle'}>
             {TITLES[route.mode]}
           </AppText>
           <AppText variant="secondary" color="secondaryText" numberOfLines={2}>

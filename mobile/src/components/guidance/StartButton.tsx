@@ -10,7 +10,7 @@ import { Button } from '../common/Button';
 import { DistantOriginDialog } from './DistantOriginDialog';
 import { LOCATION_PROBLEMS } from './locationProblems';
 
-export const MAX_ORIGIN_DISTANCE_M = 100;
+const MAX_ORIGIN_DISTANCE_M = 100;
 
 interface StartButtonProps {
   route: RouteOption | null;

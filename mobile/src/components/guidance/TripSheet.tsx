@@ -5,10 +5,10 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useShareLocation } from '../../hooks/useShareLocation';
 import { useTheme } from '../../hooks/useTheme';
-import { shareCurrentLocation } from '../../store/guidance/locationThunks';
-import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -18,7 +18,6 @@ import { Sheet } from '../common/Sheet';
 import { SHEET_HANDLE_HEIGHT_PT } from '../common/SheetChrome';
 import { RemainingSteps } from './RemainingSteps';
 import { RemainingSummary } from './RemainingSummary';
-import { useGuidanceLayout } from './useGuidanceLayout';
 
 interface TripSheetProps {
   route: RouteOption;
@@ -28,14 +27,7 @@ interface TripSheetProps {
 }
 
 function ShareLocationButton() {
-  const dispatch = useAppDispatch();
-  const [isSharing, setIsSharing] = useState(false);
-
-  async function shareLocation() {
-    setIsSharing(true);
-    await dispatch(shareCurrentLocation());
-    setIsSharing(false);
-  }
+  const { isSharing, shareLocation } = useShareLocation();
 
   return (
     <Button
@@ -50,7 +42,7 @@ function ShareLocationButton() {
 
 function StopButton({ onPress }: { onPress: () => void }) {
   const { colors } = useTheme();
-  const { isLargeText } = useGuidanceLayout();
+  const isLargeText = useIsLargeText();
   if (!isLargeText) {
     return <Button label="Stop" icon={X} variant="destructive" onPress={onPress} />;
   }

@@ -16,12 +16,8 @@ import {
   selectSession,
 } from '../../store/guidance/sessionSlice';
 import type { RootState } from '../../store/types';
-import {
-  computeFittedCamera,
-  computeMetersPerPoint,
-  type Framing,
-  type ViewportSize,
-} from '../../utils/mapCamera';
+import type { Size } from '../../utils/dimensions';
+import { computeFittedCamera, computeMetersPerPoint, type Framing } from '../../utils/mapCamera';
 import type { AppMapHandle } from '../map/AppMap';
 
 interface CameraControllerOptions {
@@ -34,7 +30,7 @@ interface CameraControllerOptions {
 /** The Recenter chip and the mute button cover this much of the viewport's lower edge. */
 const CONTROLS_HEIGHT_PT = 68;
 
-function fitAboveControls(framing: Framing, { width, height }: ViewportSize): MapCamera {
+function fitAboveControls(framing: Framing, { width, height }: Size): MapCamera {
   const { center, zoom } = computeFittedCamera(framing, {
     width,
     height: height - CONTROLS_HEIGHT_PT,

@@ -11,18 +11,14 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAccessibility } from '../../hooks/useAccessibility';
-import { useLayoutSize, type Size } from '../../hooks/useLayoutSize';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import type { MapCamera, MapHandle, MapViewProps } from '../../services/map';
 import { cameraChanged, selectCamera } from '../../store/cameraSlice';
 import { useAppStore } from '../../store/hooks';
-import {
-  CAMERA_ANIMATION_MS,
-  computeFittedCamera,
-  type Framing,
-  type ViewportSize,
-} from '../../utils/mapCamera';
+import type { Size } from '../../utils/dimensions';
+import { CAMERA_ANIMATION_MS, computeFittedCamera, type Framing } from '../../utils/mapCamera';
 
 const WORLD_CAMERA: MapCamera = { center: { lat: 30, lon: 0 }, zoom: 2 };
 
@@ -30,7 +26,7 @@ export interface AppMapHandle {
   /** Animates for CAMERA_ANIMATION_MS, or jumps with reduced motion. Without `zoom` the zoom stays. */
   moveCamera(camera: { center: LatLon; zoom?: number }): void;
   /** Returns the size of the area between the top and bottom padding. */
-  getViewportSize(): ViewportSize;
+  getViewportSize(): Size;
 }
 
 interface AppMapProps extends Pick<

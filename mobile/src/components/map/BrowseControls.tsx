@@ -1,10 +1,9 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShareLocation } from '../../hooks/useShareLocation';
 import { recenterOnUser } from '../../store/browseThunks';
 import { selectLocationStatus } from '../../store/guidance/locationSlice';
-import { shareCurrentLocation } from '../../store/guidance/locationThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { spacing } from '../../styles/tokens';
 import { IconButton } from '../common/IconButton';
@@ -13,13 +12,7 @@ import { IconButton } from '../common/IconButton';
 export function BrowseControls() {
   const dispatch = useAppDispatch();
   const locationStatus = useAppSelector(selectLocationStatus);
-  const [isSharing, setIsSharing] = useState(false);
-
-  async function shareLocation() {
-    setIsSharing(true);
-    await dispatch(shareCurrentLocation());
-    setIsSharing(false);
-  }
+  const { isSharing, shareLocation } = useShareLocation();
 
   if (locationStatus !== 'granted' && locationStatus !== 'approximate') {
     return null;

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import type { Theme } from '../../styles/theme';
 import { MARKER_Z_INDEXES } from './zIndexes';
 
-export const USER_MARKER_DIAMETER_PT = 18;
+const USER_MARKER_DIAMETER_PT = 18;
 const HALO_DIAMETER_PT = 36;
 const OUTLINE_WIDTH_PT = 3;
 

@@ -76,7 +76,5 @@ const createStyles = ({ colors }: Theme) =>
       padding: 0,
       fontSize: typography.body.fontSize,
       color: colors.text,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
     },
   });

@@ -2,7 +2,7 @@ import type { RouteOption } from '@northstep/core';
 import type { VibrationPattern } from '../../services/cues';
 import type { Fix } from '../../services/location';
 import type { Units } from '../../utils/format';
-import type { Instruction } from '../instruction';
+import type { Deviation, Instruction } from '../instruction';
 import type { RouteProgress } from '../progress';
 import type { RouteGeometry } from '../routeGeometry';
 
@@ -21,7 +21,7 @@ export interface CueContext {
   progress: RouteProgress;
   instruction: Instruction;
   /** Why `instruction` does not apply, or null while the user is on the route. */
-  deviation: 'joining' | 'rerouting' | 'no_connection' | 'refused' | null;
+  deviation: Deviation | null;
   /** The best known position, which may be older than the session. */
   fix: Fix | null;
   /** The direction that the user faces. */

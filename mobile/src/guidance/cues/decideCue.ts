@@ -7,7 +7,7 @@ import { formatOpening, formatTurn, formatUpcomingStep, joinSentences } from './
 import { selectStage, type Stage, type StepCueRecord } from './selectStage';
 
 /** What the user has been told in one session. */
-export interface CueHistory {
+interface CueHistory {
   /** The route that `lastStepCue` belongs to. */
   route: RouteOption | null;
   lastStepCue: StepCueRecord | null;
@@ -17,7 +17,7 @@ export interface CueHistory {
   hasArrived: boolean;
 }
 
-export interface CueDecision {
+interface CueDecision {
   cue: Cue;
   history: CueHistory;
 }

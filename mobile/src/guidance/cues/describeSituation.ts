@@ -3,10 +3,11 @@ import {
   computeDistanceM,
   getCompassDirection,
   interpolatePoint,
-  projectOntoPath,
   type LatLon,
 } from '@northstep/core';
+import type { Deviation } from '../instruction';
 import { isWithinArrivalRadius } from '../progress';
+import { findNearestPoint } from '../routeGeometry';
 import type { Cue, CueContext } from './Cue';
 import {
   DESTINATION_SIDES,
@@ -19,9 +20,7 @@ import {
 } from './phrases';
 
 /** The route's direction is taken over this length, so that a short jog does not decide it. */
-export const ROUTE_DIRECTION_LENGTH_M = 15;
-
-type Deviation = NonNullable<CueContext['deviation']>;
+const ROUTE_DIRECTION_LENGTH_M = 15;
 
 /** Returns "50 meters west", or "50 meters away, at 9 o'clock" with a known `facingDeg`. */
 function formatWayTo(from: LatLon, to: LatLon, { units }: CueContext, facingDeg: number | null) {
@@ -48,8 +47,7 @@ export function describeDeviation(
       fix && `It's ${formatWayTo(fix, route.origin, context, facingDeg)}`,
     );
   }
-  const nearestPoint =
-    fix && interpolatePoint(geometry.path, projectOntoPath(geometry.path, fix).offsetM);
+  const nearestPoint = fix && findNearestPoint(geometry, fix);
   return joinSentences(
     deviation === 'no_connection' ? 'No connection' : "Couldn't reroute",
     nearestPoint && `The route is ${formatWayTo(fix, nearestPoint, context, facingDeg)}`,

@@ -3,21 +3,21 @@ import type { CueContext } from './Cue';
 import { isArrivalStep } from './phrases';
 
 /** Travel time to the turn at which its reminder and its final cue are due. */
-export const LEAD_TIMES_SEC: Record<TravelMode, { reminder: number; turn: number }> = {
+const LEAD_TIMES_SEC: Record<TravelMode, { reminder: number; turn: number }> = {
   walk: { reminder: 35, turn: 10 },
   bike: { reminder: 25, turn: 6 },
   car: { reminder: 25, turn: 6 },
 };
 /** A screen reader's user cannot glance at the banner, so the distance is repeated this often. */
-export const DISTANCE_UPDATE_INTERVAL_M: Record<TravelMode, number> = {
+const DISTANCE_UPDATE_INTERVAL_M: Record<TravelMode, number> = {
   walk: 100,
   bike: 400,
   car: 2000,
 };
 /** A user who waits at a crossing will move on, so the speed is at least this share of the plan's. */
-export const MIN_SPEED_RATIO = 0.5;
+const MIN_SPEED_RATIO = 0.5;
 /** Cues are given again once the user is this far back from the last one. GPS noise is smaller. */
-export const REWIND_DISTANCE_M = 40;
+const REWIND_DISTANCE_M = 40;
 
 /** `preview` introduces a step, `reminder` precedes its turn, and `turn` is the moment to act. */
 export type Stage = 'opening' | 'preview' | 'reminder' | 'turn';

@@ -2,7 +2,7 @@ import CompassHeading from 'react-native-compass-heading';
 import type { CompassService } from '../location';
 
 /** Well below the 15° redraw threshold, which the app applies to the last drawn heading. */
-export const COMPASS_FILTER_DEG = 3;
+const COMPASS_FILTER_DEG = 3;
 
 export const compass: CompassService = {
   watchHeading(onHeading) {

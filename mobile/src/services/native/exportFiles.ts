@@ -2,11 +2,11 @@ import { Platform, type HostInstance } from 'react-native';
 import RNFS from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { captureRef } from 'react-native-view-shot';
+import { A4_SIZE_PT } from '../../utils/dimensions';
 import type { ExportFile, ExportFileService } from '../sharing';
 import { deleteFileIfExists } from './deleteFileIfExists';
 import { withTimeout } from './withTimeout';
 
-const A4_SIZE_PT = { width: 595, height: 842 };
 const HEADING_FONT_FILE_NAME = 'Comfortaa-Bold.ttf';
 /** On iOS, html-to-pdf never settles when the page fails to load. */
 export const PDF_TIMEOUT_MS = 20_000;

@@ -8,7 +8,7 @@ import Geolocation, {
 import { LocationError, type Fix, type LocationService } from '../location';
 import { readLocationPermission, requestLocationPermission } from './locationPermission';
 
-export const PRECISE_FIX_TIMEOUT_MS = 10_000;
+const PRECISE_FIX_TIMEOUT_MS = 10_000;
 const PRECISE_FIX_MAX_AGE_MS = 2000;
 /** The part of PRECISE_FIX_TIMEOUT_MS that iOS may spend on reaching an accuracy of 10 m. */
 const IOS_REFINEMENT_TIMEOUT_MS = 4000;

@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
-import { selectBannerContent } from '../../components/guidance/bannerContent';
 import type { GuidanceNotification } from '../../services/cues';
 import type { Unsubscribe } from '../../services/device';
+import { selectBannerContent } from '../guidance/bannerContent';
 import { bindResource } from '../guidance/bindResource';
 import { selectIsNavigating } from '../guidance/selectors';
 import { selectSession } from '../guidance/sessionSlice';

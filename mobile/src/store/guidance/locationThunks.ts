@@ -12,7 +12,7 @@ import {
 } from './locationSlice';
 
 /** When no precise fix is available, as indoors, a tracked fix up to this old is used instead. */
-export const MAX_FALLBACK_FIX_AGE_MS = 120_000;
+const MAX_FALLBACK_FIX_AGE_MS = 120_000;
 
 export function refreshPermission(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { location }) => {

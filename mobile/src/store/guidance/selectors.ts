@@ -1,7 +1,7 @@
 import type { RouteOption } from '@northstep/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { isAccurateFix } from '../../guidance/fixFilter';
-import { computeRemaining, getInstruction } from '../../guidance/instruction';
+import { computeRemaining, getInstruction, type Deviation } from '../../guidance/instruction';
 import { isOffRoute } from '../../guidance/progress';
 import type { Fix } from '../../services/location';
 import { selectIsForeground } from '../deviceSlice';
@@ -17,9 +17,6 @@ export interface NavSession {
   remainingM: number;
   cameraPausedUntil: number | null;
 }
-
-/** Why the instruction does not apply: the user is not on the route. */
-export type Deviation = 'joining' | 'rerouting' | 'no_connection' | 'refused';
 
 /** Each fix makes new arguments, so only the last result is worth keeping. */
 const LAST_RESULT_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };

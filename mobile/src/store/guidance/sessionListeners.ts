@@ -24,8 +24,8 @@ import {
 } from './sessionSlice';
 import { replanRoute } from './sessionThunks';
 
-export const MIN_REROUTE_INTERVAL_MS = 20_000;
-export const ARRIVAL_CHECK_DELAY_MS = 5_000;
+const MIN_REROUTE_INTERVAL_MS = 20_000;
+const ARRIVAL_CHECK_DELAY_MS = 5_000;
 
 function selectNeedsReroute(state: RootState): boolean {
   const deviation = selectDeviation(state);

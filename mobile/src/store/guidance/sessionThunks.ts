@@ -6,7 +6,7 @@ import { selectSettings } from '../settingsSlice';
 import type { AppThunk } from '../types';
 import type { RerouteFailure } from './sessionSlice';
 
-export type ReplanResult = { route: RouteOption } | { failure: RerouteFailure };
+type ReplanResult = { route: RouteOption } | { failure: RerouteFailure };
 
 /** Requests the best route from `from` to the destination of `route`, in its mode. Never rejects. */
 export function replanRoute(

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-export interface Decoded<Value> {
+interface Decoded<Value> {
   value: Value;
   /** The part of the stored data that failed validation, if any. */
   invalidData?: unknown;

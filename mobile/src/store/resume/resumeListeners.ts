@@ -8,7 +8,7 @@ import { resumeDiscarded, selectResumeOffer, type ResumeRecord } from './resumeS
 import { computeTimeToExpiryMs, deleteResumeRecord, writeResumeRecord } from './resumeThunks';
 
 /** The system ends an app without notice, so the record's time is renewed this often. */
-export const RESUME_REFRESH_INTERVAL_MS = 60_000;
+const RESUME_REFRESH_INTERVAL_MS = 60_000;
 
 function keepRecordCurrent(route: RouteOption): AppThunk<Unsubscribe> {
   return dispatch => {

@@ -8,7 +8,7 @@ import {
   type ResumeRecord,
 } from './resumeSlice';
 
-export const RESUME_WINDOW_MS = 2 * 60 * 60 * 1000;
+const RESUME_WINDOW_MS = 2 * 60 * 60 * 1000;
 
 const resumeKey: StorageKey<ResumeRecord | null> = {
   name: 'northstep.resume',

@@ -1,7 +1,6 @@
 import { StyleSheet, Text, View, type TextProps } from 'react-native';
 import type { TextFit } from '../../../export/fitText';
 import {
-  A4_SIZE_PT,
   computePageLayout,
   PAGE_METRICS_PT as metrics,
   type PageLayout,
@@ -9,6 +8,7 @@ import {
 import type { RoutePage } from '../../../export/routePage';
 import { lightTheme, ThemeContext } from '../../../styles/theme';
 import { HEADING_FONT_FAMILY } from '../../../styles/tokens';
+import { A4_SIZE_PT } from '../../../utils/dimensions';
 import { ManeuverIcon } from '../ManeuverIcon';
 import { Logo } from './Logo';
 import { PageMap } from './PageMap';

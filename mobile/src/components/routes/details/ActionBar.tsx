@@ -3,9 +3,9 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAccessibility } from '../../../hooks/useAccessibility';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useStyles } from '../../../hooks/useStyles';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsRouteStored } from '../../../store/savedRoutesThunks';
@@ -16,9 +16,6 @@ import { ButtonRow } from '../../common/ButtonRow';
 import { StartButton } from '../../guidance/StartButton';
 import { StartHint } from '../../guidance/StartHint';
 import type { RouteAction } from './useRouteActions';
-
-/** Below this window width, divided by the text scale, three buttons with icons need two rows. */
-const MIN_WIDTH_FOR_ICONS_PT = 370;
 
 interface ActionBarProps {
   route: RouteOption;
@@ -31,9 +28,8 @@ interface ActionBarProps {
 export function ActionBar({ route, hasStartButton, busyActions, onAction }: ActionBarProps) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  const { fontScale } = useAccessibility();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS_PT;
+  // On a narrow screen, three buttons with icons would need two rows.
+  const hasIcons = !useIsNarrow();
   const isStored = useAppSelector(state => selectIsRouteStored(state, route));
   const saveIcon = isStored ? BookmarkCheck : Bookmark;
 

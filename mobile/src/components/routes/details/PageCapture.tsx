@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { createFileName } from '../../../export/fileName';
-import { A4_SIZE_PT, IMAGE_SCALE } from '../../../export/pageLayout';
+import { IMAGE_SCALE } from '../../../export/pageLayout';
 import type { RoutePage } from '../../../export/routePage';
 import { useServices } from '../../../hooks/useServices';
 import type { ExportFile } from '../../../services/sharing';
 import { lightPalette } from '../../../styles/palettes';
+import { A4_SIZE_PT } from '../../../utils/dimensions';
 import { A4PageView } from './A4PageView';
 
 export const CAPTURE_TIMEOUT_MS = 15_000;

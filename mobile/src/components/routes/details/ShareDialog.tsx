@@ -4,7 +4,7 @@ import Route from 'lucide-react-native/icons/route';
 import { View } from 'react-native';
 import { Button } from '../../common/Button';
 import { Dialog } from '../../common/Dialog';
-import { MenuItem } from './MenuItem';
+import { MenuItem } from '../../common/MenuItem';
 import type { RouteAction, ShareAction } from './useRouteActions';
 
 const FORMATS = [

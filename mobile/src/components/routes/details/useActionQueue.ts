@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 /** An action stays busy at least this long, so the second tap of a double tap never repeats it. */
-export const MIN_BUSY_DURATION_MS = 500;
+const MIN_BUSY_DURATION_MS = 500;
 
 /**
  * Runs actions one after another, because the platforms allow one PDF conversion and one share

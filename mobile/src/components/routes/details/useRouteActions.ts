@@ -2,6 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useRef, useState } from 'react';
 import { createGpxFile, createPdfFile } from '../../../export/createExportFiles';
 import { buildRoutePage, type RoutePageInput } from '../../../export/routePage';
+import { useIsMountedRef } from '../../../hooks/useIsMountedRef';
 import { useServices } from '../../../hooks/useServices';
 import type { ExportFile } from '../../../services/sharing';
 import { useAppDispatch } from '../../../store/hooks';
@@ -38,18 +39,12 @@ export function useRouteActions(
   const dispatch = useAppDispatch();
   const { busyActions, enqueueAction } = useActionQueue<RouteAction>();
   const [captureRequest, setCaptureRequest] = useState<CaptureRequest | null>(null);
-  const isMountedRef = useRef(false);
+  const isMountedRef = useIsMountedRef();
   const { route, title } = pageInput;
 
   // The page cannot be drawn after the screen has closed. The user gets a toast, not a silent loss.
   const rejectCaptureRef = useRef<CaptureRequest['reject']>(null);
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-      rejectCaptureRef.current?.(new Error(SCREEN_CLOSED_MESSAGE));
-    };
-  }, []);
+  useEffect(() => () => rejectCaptureRef.current?.(new Error(SCREEN_CLOSED_MESSAGE)), []);
 
   async function buildPage() {
     return buildRoutePage({ ...pageInput, snapshotBase64: await waitForSnapshot() });

@@ -62,8 +62,6 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.thumbnail,
       color: colors.text,
       fontSize: typography.body.fontSize,
-      outlineWidth: 0,
-      outlineStyle: 'solid',
     },
     invalidInput: { borderColor: colors.errorText },
   });

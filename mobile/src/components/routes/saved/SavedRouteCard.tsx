@@ -2,14 +2,14 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { computeRouteOutline } from '../../../export/routeOutline';
-import { useAccessibility } from '../../../hooks/useAccessibility';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useStyles } from '../../../hooks/useStyles';
 import { useAppSelector } from '../../../store/hooks';
 import type { SavedRoute } from '../../../store/savedRoutesSlice';
 import { selectUnwrittenRouteIds } from '../../../store/savedRoutesThunks';
 import { selectUnits } from '../../../store/settingsSlice';
 import type { Theme } from '../../../styles/theme';
-import { LARGE_FONT_SCALE, radii, spacing } from '../../../styles/tokens';
+import { radii, spacing } from '../../../styles/tokens';
 import { formatDate, formatDistance, joinDetails } from '../../../utils/format';
 import { TRAVEL_MODE_LABELS } from '../../../utils/labels';
 import { AppText } from '../../common/AppText';
@@ -30,7 +30,7 @@ interface SavedRouteCardProps {
 export function SavedRouteCard({ savedRoute, onOpen, onOpenMenu }: SavedRouteCardProps) {
   const { id, name, route, createdAt } = savedRoute;
   const styles = useStyles(createStyles);
-  const { fontScale } = useAccessibility();
+  const isLargeText = useIsLargeText();
   const units = useAppSelector(selectUnits);
   const isUnwritten = useAppSelector(state => selectUnwrittenRouteIds(state).includes(id));
   const outline = useMemo(
@@ -47,7 +47,7 @@ export function SavedRouteCard({ savedRoute, onOpen, onOpenMenu }: SavedRouteCar
         onPress={onOpen}
         style={styles.summary}
       >
-        {fontScale < LARGE_FONT_SCALE && (
+        {!isLargeText && (
           <View style={styles.thumbnail}>
             <RouteOutlineView outline={outline} />
           </View>

@@ -9,7 +9,7 @@ import { deleteSavedRoute, renameSavedRoute } from '../../../store/savedRoutesTh
 import { Button } from '../../common/Button';
 import { Dialog } from '../../common/Dialog';
 import { DialogActions } from '../../common/DialogActions';
-import { MenuItem } from '../details/MenuItem';
+import { MenuItem } from '../../common/MenuItem';
 import { NameField } from './NameField';
 
 export type Prompt = 'menu' | 'rename' | 'discard' | 'delete';

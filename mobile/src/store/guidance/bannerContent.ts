@@ -1,19 +1,11 @@
-import {
-  computeBearingDeg,
-  computeDistanceM,
-  getCompassDirection,
-  interpolatePoint,
-  projectOntoPath,
-  type LatLon,
-  type Maneuver,
-  type Step,
-} from '@northstep/core';
+import type { LatLon, Maneuver, Step } from '@northstep/core';
 import { CORNER_DISTANCE_M, type Instruction } from '../../guidance/instruction';
-import { selectDeviation, selectInstruction, selectSignal } from '../../store/guidance/selectors';
-import { getRouteGeometry, selectSession, type Session } from '../../store/guidance/sessionSlice';
-import { selectUnits } from '../../store/settingsSlice';
-import type { RootState } from '../../store/types';
-import { formatDistance, type Units } from '../../utils/format';
+import { findNearestPoint } from '../../guidance/routeGeometry';
+import { formatDirection, formatDistance, type Units } from '../../utils/format';
+import { selectUnits } from '../settingsSlice';
+import type { RootState } from '../types';
+import { selectDeviation, selectInstruction, selectSignal } from './selectors';
+import { getRouteGeometry, selectSession, type Session } from './sessionSlice';
 
 export type BannerWarning = 'waiting' | 'weak' | 'no_connection' | 'refused';
 
@@ -26,12 +18,6 @@ export interface BannerContent {
   warning: BannerWarning | null;
 }
 
-/** Returns "200 m northeast". */
-export function formatDirection(from: LatLon, to: LatLon, units: Units): string {
-  const distanceText = formatDistance(computeDistanceM(from, to), units);
-  return `${distanceText} ${getCompassDirection(computeBearingDeg(from, to))}`;
-}
-
 function formatTitle({ phase, distanceM }: Instruction, units: Units): string {
   if (phase === 'opening') {
     return distanceM < CORNER_DISTANCE_M ? 'Go' : `Go ${formatDistance(distanceM, units)}`;
@@ -40,8 +26,7 @@ function formatTitle({ phase, distanceM }: Instruction, units: Units): string {
 }
 
 function formatWayBack({ route }: Session, fix: LatLon, units: Units): string {
-  const { path } = getRouteGeometry(route);
-  const nearestPoint = interpolatePoint(path, projectOntoPath(path, fix).offsetM);
+  const nearestPoint = findNearestPoint(getRouteGeometry(route), fix);
   return `The route is ${formatDirection(fix, nearestPoint, units)}`;
 }
 

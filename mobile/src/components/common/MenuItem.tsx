@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../../styles/tokens';
-import { AppText } from '../../common/AppText';
-import { Icon } from '../../common/Icon';
-import { Spinner } from '../../common/Spinner';
-import { Touchable } from '../../common/Touchable';
+import { sizes, spacing } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
+import { Touchable } from './Touchable';
 
 interface MenuItemProps {
   icon: LucideIcon;
