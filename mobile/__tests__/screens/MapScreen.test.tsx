@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { GeoApiError } from '../../src/services/GeoApi';
-import { buildFix, buildPoint, START } from '../support/builders';
+import { buildFix, buildPlace, buildPoint, START } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import {
   advanceTime,
@@ -75,6 +75,27 @@ describe('camera', () => {
 });
 
 describe('categories', () => {
+  test('has the six chips', async () => {
+    await renderApp();
+
+    const labels = screen.getAllByRole('radio').map(chip => chip.props.accessibilityLabel);
+    expect(labels).toEqual(['Café', 'Bank', 'Pharmacy', 'Supermarket', 'Restaurant', 'ATM']);
+  });
+
+  test('late results do not move the map from a pin dropped meanwhile', async () => {
+    const services = await renderLocatedApp();
+    services.geoApi.findPlacesByCategory.mockReturnValue(
+      new Promise(resolve => setTimeout(resolve, 1000, [buildPlace()])),
+    );
+    const point = buildPoint({ eastM: 50 });
+    await pressControl('Café', 'radio');
+    await fireMapEvent('longPress', point);
+
+    await advanceTime(1000);
+
+    expect(getLastCameraMove(services)[0].center).toEqual(matchPoint(point));
+  });
+
   test('searches around the map centre', async () => {
     const services = await renderLocatedApp();
     const center = buildPoint({ eastM: 900 });
@@ -218,6 +239,16 @@ describe('Place Detail', () => {
 
     expect(services.accessibility.focusView).toHaveBeenCalledTimes(1);
   });
+});
+
+test('closing a sheet returns the screen reader’s focus to the control that opened it', async () => {
+  const services = await renderLocatedApp();
+  await pressControl('Café', 'radio');
+
+  await pressControl('Clear search');
+
+  const [view] = services.accessibility.focusView.mock.lastCall;
+  expect(view.props.accessibilityLabel).toBe('Café');
 });
 
 test('shares the user’s location', async () => {

@@ -236,13 +236,20 @@ describe("Android's back button", () => {
 });
 
 describe('arrival', () => {
-  test('shows the Arrived card, which leads back to the Map', async () => {
+  test('shows the Arrived card with the trip’s distance and time', async () => {
     const { services } = await startNavigation();
     await advanceTime(420_000);
 
     await sendFix(services, [190, 300]);
+
     expect(screen.getByRole('heading', { name: 'Arrived' })).toBeOnTheScreen();
     expect(screen.getByText('500 m · 7 min')).toBeOnTheScreen();
+  });
+
+  test('leads back to the Map', async () => {
+    const { services } = await startNavigation();
+    await sendFix(services, [190, 300]);
+
     await pressControl('Back to Map');
 
     expect(screen.getByRole('button', { name: /^Where to/ })).toBeOnTheScreen();

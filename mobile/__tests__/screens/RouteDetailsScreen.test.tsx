@@ -141,11 +141,18 @@ describe('the snapshot', () => {
 });
 
 describe('Save Route', () => {
-  test('shows progress until the snapshot is there, then stores it', async () => {
+  test('shows progress while it waits for the snapshot', async () => {
+    await openPlannedRoute();
+
+    await pressControl('Save Route');
+
+    expect(screen.getByRole('button', { name: 'Save Route' })).toBeBusy();
+  });
+
+  test('stores the snapshot with the route', async () => {
     const { services } = await openPlannedRoute();
 
     await pressControl('Save Route');
-    expect(screen.getByRole('button', { name: 'Save Route' })).toBeBusy();
     await advanceTime(500);
 
     expect(screen.getByText('Route saved')).toBeOnTheScreen();

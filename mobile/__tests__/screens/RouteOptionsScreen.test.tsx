@@ -58,6 +58,15 @@ test('opens in the default travel mode', async () => {
   expect(screen.getByRole('radio', { name: 'Bike' })).toBeChecked();
 });
 
+test.each(['Walk', 'Bike', 'Car'])('%s is the only checked mode once it is pressed', async name => {
+  await openScreen();
+
+  await pressControl(name, 'radio');
+
+  const checkedModes = screen.getAllByRole('radio', { name: /^(Walk|Bike|Car)$/, checked: true });
+  expect(checkedModes.map(mode => mode.props.accessibilityLabel)).toEqual([name]);
+});
+
 test('sends the walking preferences', async () => {
   const services = await openScreen({ settings: { avoidStairs: true, preferLit: true } });
 

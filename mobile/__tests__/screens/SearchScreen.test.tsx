@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { GeoApiError } from '../../src/services/GeoApi';
-import { buildPlace } from '../support/builders';
+import { buildFix, buildPlace } from '../support/builders';
 import {
   advanceTime,
   emitEvent,
@@ -36,6 +36,30 @@ test('requests results 400 ms after the last keystroke', async () => {
   expect(geoApi.searchPlaces).not.toHaveBeenCalled();
   await advanceTime(1);
   expect(geoApi.searchPlaces.mock.calls).toEqual([[expect.objectContaining({ query: 'caf' })]]);
+});
+
+test('a result has the name, the address and the distance from the user', async () => {
+  const { services } = await renderApp();
+  await emitEvent(services.events.fix, buildFix());
+  await pressControl(/^Where to/);
+
+  await typeQuery('linden');
+
+  expect(
+    screen.getByRole('button', { name: 'Café Linden, Café · Mill Street 4, Riverton, 360 m' }),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['No places found nearby.', async () => []],
+  ['No connection', () => Promise.reject(new GeoApiError('no_connection'))],
+])('announces "%s" to the screen reader', async (expectedMessage, searchPlaces) => {
+  const { accessibility, geoApi } = await openSearch();
+  geoApi.searchPlaces.mockImplementation(searchPlaces);
+
+  await typeQuery('linden');
+
+  expect(accessibility.announce.mock.calls).toEqual([[expectedMessage]]);
 });
 
 test('requests nothing for one character and spaces', async () => {

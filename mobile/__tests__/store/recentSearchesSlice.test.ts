@@ -4,7 +4,7 @@ import {
   recentSearchesCleared,
   selectRecentSearches,
 } from '../../src/store/recentSearchesSlice';
-import { launchStore } from './persistence/launchStore';
+import { launchStore, STORAGE_ERROR, waitForWrites } from './persistence/launchStore';
 
 async function launchWithSearches(...queries) {
   const app = await launchStore();
@@ -43,4 +43,14 @@ test('clears all searches', async () => {
   app.dispatch(recentSearchesCleared());
 
   expect(await listStoredQueries(app)).toEqual([]);
+});
+
+test('a failed write shows a toast', async () => {
+  const app = await launchStore();
+  app.services.keyValueStorage.setItem.mockRejectedValue(STORAGE_ERROR);
+
+  app.dispatch(recentSearchAdded({ query: 'cafe', placeId: null }));
+  await waitForWrites();
+
+  expect(app.getToast().message).toBe('Couldn’t save your recent searches.');
 });

@@ -49,7 +49,9 @@ export function startBrowseListeners(startListening: StartAppListening): void {
       const { data: places = [] } = await dispatch(
         geoQueries.endpoints.findPlacesByCategory.initiate(request, { subscribe: false }),
       );
-      if (places.length > 0 && selectCategoryRequest(getState()) === request) {
+      const isShowingResults =
+        selectCategoryRequest(getState()) === request && !selectSelectedPlace(getState());
+      if (places.length > 0 && isShowingResults) {
         const points = [request.near, ...places.slice(0, FRAMED_PLACE_COUNT)];
         dispatch(framingRequested({ points, maxZoom: PLACE_ZOOM }));
       }

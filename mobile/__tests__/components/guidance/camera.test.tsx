@@ -153,7 +153,7 @@ test("the user's own zoom is kept", async () => {
 });
 
 describe('Fit route', () => {
-  test('shows the whole route and pauses the camera', async () => {
+  test('shows the whole route', async () => {
     const { moveCamera } = await startFollowing();
     fireEvent(screen.getByTestId('map'), 'layout', {
       nativeEvent: { layout: { width: 320, height: 640 } },
@@ -166,6 +166,13 @@ describe('Fit route', () => {
     const halfWidthPt = Math.max(...offsets.map(({ x }) => Math.abs(x)));
     expect(halfWidthPt).toBeGreaterThan(320 / 4);
     expect(halfWidthPt).toBeLessThan(320 / 2);
+  });
+
+  test('pauses the camera', async () => {
+    await startFollowing();
+
+    await pressControl('Fit route');
+
     expect(queryRecenterChip()).toBeOnTheScreen();
   });
 

@@ -102,4 +102,15 @@ describe('a route that begins away from the user', () => {
     expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Keep planned route' })).toBeEnabled();
   });
+
+  test('announces that the new route cannot be loaded', async () => {
+    const { services } = await startNavigation(buildDistantRoute(150));
+    services.geoApi.planRoutes.mockResolvedValue([]);
+
+    await pressControl('Start from here');
+
+    expect(services.accessibility.announce).toHaveBeenCalledWith(
+      'No route from here. You can still follow the planned route.',
+    );
+  });
 });

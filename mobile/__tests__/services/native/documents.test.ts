@@ -25,6 +25,16 @@ describeEachPlatform(() => {
     expect(RNFS.readFile).toHaveBeenCalledWith('/documents/snapshots/a.jpg', 'base64');
   });
 
+  test('follows the documents directory when it moves', async () => {
+    await documents.writeBase64('snapshots/a.jpg', 'QUJD');
+    const directory = jest.replaceProperty(RNFS, 'DocumentDirectoryPath', '/moved');
+
+    await documents.readBase64('snapshots/a.jpg');
+    directory.restore();
+
+    expect(RNFS.readFile).toHaveBeenCalledWith('/moved/snapshots/a.jpg', 'base64');
+  });
+
   test('deletes an existing file', async () => {
     RNFS.exists.mockResolvedValue(true);
 

@@ -1,3 +1,4 @@
+import { LocationError } from '../../../src/services/location';
 import {
   instructionRepeatRequested,
   sessionStarted,
@@ -282,6 +283,29 @@ describe('banner tap', () => {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(select(selectToast).message).toBe(`${PREVIEW} The route continues north.`);
+    expect(services.speech.speak).not.toHaveBeenCalled();
+  });
+});
+
+describe('location that is switched off', () => {
+  test('is cued once during navigation', async () => {
+    const { services, sendFix } = await launchSession();
+    await sendFix([0, 100]);
+
+    services.events.locationError.emit(new LocationError('disabled'));
+    services.events.locationError.emit(new LocationError('disabled'));
+
+    expect(getArguments(services.speech.speak)).toEqual([
+      PREVIEW,
+      'Location is unavailable. Guidance is paused.',
+    ]);
+  });
+
+  test('is not cued while browsing', async () => {
+    const { services } = await launchStore();
+
+    services.events.locationError.emit(new LocationError('disabled'));
+
     expect(services.speech.speak).not.toHaveBeenCalled();
   });
 });

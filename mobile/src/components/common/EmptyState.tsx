@@ -22,11 +22,7 @@ export function EmptyState({ icon, title, message, isCompact = false, children }
     <View style={[styles.container, isCompact && styles.compact]}>
       <IconBadge icon={icon} isLarge={!isCompact} />
       <View style={styles.texts}>
-        <Title
-          variant={isCompact ? 'cardTitle' : 'sheetTitle'}
-
-          style={styles.text}
-        >
+        <Title variant={isCompact ? 'cardTitle' : 'sheetTitle'} style={styles.text}>
           {title}
         </Title>
         <AppText

@@ -3,6 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import ServerCrash from 'lucide-react-native/icons/server-crash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { GeoFailureReason } from '../../services/GeoApi';
 import type { GeoFailure } from '../../store/geoQueries';
 import { Button } from './Button';
@@ -46,11 +47,10 @@ interface RequestFailureProps {
 }
 
 export function RequestFailure({ error, onRetry, isCompact }: RequestFailureProps) {
+  const content = 'reason' in error ? FAILURE_CONTENTS[error.reason] : REFUSAL;
+  useAnnouncement(content.title);
   return (
-    <EmptyState
-      {...('reason' in error ? FAILURE_CONTENTS[error.reason] : REFUSAL)}
-      isCompact={isCompact}
-    >
+    <EmptyState {...content} isCompact={isCompact}>
       <Button label="Retry" icon={RotateCw} onPress={onRetry} />
     </EmptyState>
   );

@@ -1,6 +1,7 @@
 import type { RouteOption } from '@northstep/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsMountedRef } from '../../hooks/useIsMountedRef';
 import { requestPreciseFix } from '../../store/guidance/locationThunks';
 import { replanRoute } from '../../store/guidance/sessionThunks';
@@ -36,6 +37,9 @@ export function DistantOriginDialog({
   const units = useAppSelector(selectUnits);
   const [status, setStatus] = useState<'idle' | 'planning' | keyof typeof FAILURE_MESSAGES>('idle');
   const isMountedRef = useIsMountedRef();
+  const failureMessage =
+    status === 'idle' || status === 'planning' ? undefined : FAILURE_MESSAGES[status];
+  useAnnouncement(failureMessage);
 
   async function startFromCurrentLocation() {
     setStatus('planning');
@@ -54,9 +58,9 @@ export function DistantOriginDialog({
       message={`This route begins at ${route.origin.name}, ${formatDistance(distanceM, units)} from you.`}
       onClose={onClose}
     >
-      {status !== 'idle' && status !== 'planning' && (
+      {failureMessage !== undefined && (
         <AppText role="alert" color="errorText">
-          {FAILURE_MESSAGES[status]}
+          {failureMessage}
         </AppText>
       )}
       <View style={styles.actions}>

@@ -1,6 +1,7 @@
 import type { Bounds, LatLon } from '@northstep/core';
 import { useNavigation } from '@react-navigation/native';
 import MapIcon from 'lucide-react-native/icons/map';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { BROWSE_ZOOM, browsingCleared, framingRequested } from '../../store/browseSlice';
 import { useGetCoverageQuery } from '../../store/geoQueries';
 import { useAppDispatch } from '../../store/hooks';
@@ -17,6 +18,7 @@ export function NoResults({ points, ...emptyStateProps }: NoResultsProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { data: coverage } = useGetCoverageQuery();
+  useAnnouncement(emptyStateProps.title);
 
   function showCoverage(bounds: Bounds) {
     dispatch(browsingCleared());

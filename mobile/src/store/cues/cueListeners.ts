@@ -1,12 +1,21 @@
+import type { Cue } from '../../guidance/cues/Cue';
 import { decideCue, EMPTY_CUE_HISTORY } from '../../guidance/cues/decideCue';
 import { buildRepeatCue } from '../../guidance/cues/describeSituation';
 import { instructionRepeatRequested, sessionStopped } from '../guidance/actions';
+import { selectLocationStatus } from '../guidance/locationSlice';
+import { selectIsNavigating } from '../guidance/selectors';
 import { selectSession, type Session } from '../guidance/sessionSlice';
 import { selectSettings } from '../settingsSlice';
 import { toastShown } from '../toastSlice';
 import type { StartAppListening } from '../types';
 import { deliverCue } from './deliverCue';
 import { selectCueContext } from './selectCueContext';
+
+const LOCATION_LOST_CUE: Cue = {
+  text: 'Location is unavailable. Guidance is paused.',
+  vibration: 'notice',
+  isUrgent: true,
+};
 
 export function startCueListeners(startListening: StartAppListening): void {
   // Both stay outside the store, so that a cue notifies no subscriber.
@@ -39,6 +48,17 @@ export function startCueListeners(startListening: StartAppListening): void {
       if (cue && !(await dispatch(deliverCue(cue)))) {
         dispatch(toastShown({ kind: 'info', message: cue.text }));
       }
+    },
+  });
+
+  // With the phone in a pocket, silence would mean "keep going".
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectIsNavigating(state) &&
+      selectLocationStatus(previousState) === 'granted' &&
+      selectLocationStatus(state) !== 'granted',
+    effect(_action, { dispatch }) {
+      void dispatch(deliverCue(LOCATION_LOST_CUE));
     },
   });
 

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { useServices } from '../../../hooks/useServices';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStyles } from '../../../hooks/useStyles';
 import { useTheme } from '../../../hooks/useTheme';
 import type { Theme } from '../../../styles/theme';
@@ -17,13 +16,7 @@ interface NameFieldProps {
 export function NameField({ value, errorMessage, onChange, onSubmit }: NameFieldProps) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const { accessibility } = useServices();
-
-  useEffect(() => {
-    if (errorMessage !== undefined) {
-      accessibility.announce(errorMessage);
-    }
-  }, [accessibility, errorMessage]);
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>
