@@ -6,11 +6,13 @@ import {
   type Path,
 } from '@northstep/core';
 import type { Incline, MapFeature, Structure } from '../surroundings/MapFeature';
-import type { NearbyWay, Surroundings } from '../surroundings/Surroundings';
+import {
+  SAME_POINT_TOLERANCE_M,
+  type Surroundings,
+  type WaySegment,
+} from '../surroundings/Surroundings';
 import type { Interval } from './intervals';
 
-/** Route vertices are OpenStreetMap nodes, rounded to about 0.1 m. */
-export const SAME_POINT_TOLERANCE_M = 0.25;
 const MAX_PARALLEL_DISTANCE_M = 25;
 /** Further from the street than this, a path inside a park or a square belongs to that area. */
 const MAX_SIDEWALK_DISTANCE_M = 15;
@@ -43,32 +45,28 @@ export const isWayLabel = (label: Label | null): boolean =>
 export const isEnclosed = (structure: Structure | null) =>
   structure === 'underpass' || structure === 'indoor';
 
-const computeDeviationDeg = (way: NearbyWay, bearingDeg: number) =>
+const computeDeviationDeg = (way: WaySegment, bearingDeg: number) =>
   Math.abs(computeTurnAngleDeg(way.bearingDeg, bearingDeg));
 
-/** A path that continues in line beyond a street's end does not run along that street. */
-function isAlongside(way: NearbyWay, bearingDeg: number): boolean {
+function isParallel(way: WaySegment, bearingDeg: number): boolean {
   const deviationDeg = computeDeviationDeg(way, bearingDeg);
-  return way.isBeside && Math.min(deviationDeg, 180 - deviationDeg) <= MAX_PARALLEL_ANGLE_DEG;
+  return Math.min(deviationDeg, 180 - deviationDeg) <= MAX_PARALLEL_ANGLE_DEG;
 }
 
 const createAreaLabel = (area: MapFeature | null): Label | null =>
   area && { name: area.name!, relation: area.kind as Label['relation'] };
 
+const createAlongLabel = (way: WaySegment | null): Label | null =>
+  way && { name: way.feature.name!, relation: 'along' };
+
 function findOutdoorLabel(point: LatLon, bearingDeg: number, surroundings: Surroundings) {
-  const way = surroundings
-    .findWays(point, MAX_PARALLEL_DISTANCE_M)
-    .find(
-      nearby =>
-        nearby.feature.name !== null &&
-        !isEnclosed(nearby.feature.structure) &&
-        isAlongside(nearby, bearingDeg),
-    );
-  const wayLabel: Label | null = way ? { name: way.feature.name!, relation: 'along' } : null;
-  if (way && way.distanceM <= MAX_SIDEWALK_DISTANCE_M) {
-    return wayLabel;
-  }
-  return createAreaLabel(surroundings.findEnclosingArea(point, ['park', 'square'])) ?? wayLabel;
+  const isAccepted = (way: WaySegment) =>
+    way.feature.name !== null && !isEnclosed(way.feature.structure) && isParallel(way, bearingDeg);
+  return (
+    createAlongLabel(surroundings.findWayBeside(point, MAX_SIDEWALK_DISTANCE_M, isAccepted)) ??
+    createAreaLabel(surroundings.findEnclosingArea(point, ['park', 'square'])) ??
+    createAlongLabel(surroundings.findWayBeside(point, MAX_PARALLEL_DISTANCE_M, isAccepted))
+  );
 }
 
 /** Returns the label that more than half of `labels` agree on. */
@@ -101,9 +99,11 @@ function describeSegment(path: Path, index: number, surroundings: Surroundings):
   const startM = path.offsetsM[index]!;
   const endM = path.offsetsM[index + 1]!;
   const bearingDeg = computeBearingDeg(path.points[index]!, path.points[index + 1]!);
-  const way = surroundings
-    .findWays(interpolatePoint(path, (startM + endM) / 2), SAME_POINT_TOLERANCE_M)
-    .find(nearby => isAlongside(nearby, bearingDeg));
+  const way = surroundings.findWayBeside(
+    interpolatePoint(path, (startM + endM) / 2),
+    SAME_POINT_TOLERANCE_M,
+    nearby => isParallel(nearby, bearingDeg),
+  );
   const { kind, name, structure = null, incline = null } = way?.feature ?? {};
   const isReversed = way && computeDeviationDeg(way, bearingDeg) > 90;
   const segment: Segment = {

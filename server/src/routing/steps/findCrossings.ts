@@ -1,6 +1,6 @@
 import { computeTurnAngleDeg, type Path } from '@northstep/core';
 import type { Surroundings } from '../surroundings/Surroundings';
-import { isEnclosed, SAME_POINT_TOLERANCE_M, type Segment } from './describeSegments';
+import { isEnclosed, type Segment } from './describeSegments';
 import { computeChordBearingDeg } from './pathAngles';
 
 /** A path that meets a street at a smaller angle merges with it. */
@@ -43,7 +43,7 @@ export function findCrossings(
       continue;
     }
     const streetName = surroundings
-      .findWays(path.points[index]!, SAME_POINT_TOLERANCE_M)
+      .findWaysAt(path.points[index]!)
       .find(
         ({ feature, bearingDeg }) =>
           feature.kind === 'street' && feature.name && isCrossedAt(path, offsetM, bearingDeg),

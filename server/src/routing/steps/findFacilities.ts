@@ -1,7 +1,7 @@
-import type { Surroundings } from '../surroundings/Surroundings';
+import { SAME_POINT_TOLERANCE_M, type Surroundings } from '../surroundings/Surroundings';
 import type { Incline } from '../surroundings/MapFeature';
 import type { EngineRoute } from '../valhalla/EngineRoute';
-import { SAME_POINT_TOLERANCE_M, type Segment } from './describeSegments';
+import type { Segment } from './describeSegments';
 import { mergeIntervals, type Interval } from './intervals';
 
 /** Flights of stairs with a shorter landing between them are one staircase. */

@@ -3,6 +3,8 @@ import type { FeatureKind, MapFeature } from './MapFeature';
 
 /** The largest `radiusM` that the methods of Surroundings support. */
 export const MAX_SEARCH_RADIUS_M = 30;
+/** Route vertices are OpenStreetMap nodes, rounded to about 0.1 m. */
+export const SAME_POINT_TOLERANCE_M = 0.25;
 
 export interface NearbyFeature {
   feature: MapFeature;
@@ -10,16 +12,22 @@ export interface NearbyFeature {
 }
 
 /** One straight segment of a street or a path. */
-export interface NearbyWay extends NearbyFeature {
+export interface WaySegment {
+  feature: MapFeature;
   bearingDeg: number;
-  /** False when the point lies beyond an end of the way. */
-  isBeside: boolean;
 }
 
-/** The map around a request's routes. Results are ordered nearest first. */
+/** The map around a request's routes. */
 export interface Surroundings {
-  findWays(point: LatLon, radiusM: number): NearbyWay[];
-  /** Measures to a point feature or to an area's outline. */
+  /** Returns the nearest accepted segment. A way does not count from beyond its ends. */
+  findWayBeside(
+    point: LatLon,
+    radiusM: number,
+    isAccepted: (way: WaySegment) => boolean,
+  ): WaySegment | null;
+  /** Returns the segments that pass through `point` or end at it. */
+  findWaysAt(point: LatLon): WaySegment[];
+  /** Measures to a point feature or to an area's outline. The nearest comes first. */
   findObjects(point: LatLon, radiusM: number, kinds: readonly FeatureKind[]): NearbyFeature[];
   /** Returns the area with the shortest outline that contains `point`. */
   findEnclosingArea(point: LatLon, kinds: readonly FeatureKind[]): MapFeature | null;

@@ -7,11 +7,11 @@ import { indexFeatures } from './indexFeatures';
 import type { MapFeature } from './MapFeature';
 import { MAX_SEARCH_RADIUS_M, type Surroundings } from './Surroundings';
 
-/** About 440 m from south to north. */
-const CELL_SIZE_DEG = 0.004;
+/** About 1.1 km from south to north. */
+const CELL_SIZE_DEG = 0.01;
 const COLUMN_COUNT = 100_000;
 /** One box around a whole diagonal route would cover most of the district. */
-const SLICE_LENGTH_M = 100;
+const SLICE_LENGTH_M = 250;
 /** Holds a large city. A vertex takes about 250 bytes with its index entry. */
 const MAX_CACHED_VERTEX_COUNT = 300_000;
 /** Frees the cells of a dataset that an import has replaced. */
@@ -56,10 +56,11 @@ function listCellIds(path: Path): number[] {
 
 async function fetchCellFeatures(pool: Pool, cellIds: readonly number[]): Promise<MapFeature[][]> {
   const boxes = cellIds.map(computeCellBox);
-  const { rows } = await pool.query<FeatureRow>(
-    FETCH_FEATURES_SQL,
-    (['minX', 'minY', 'maxX', 'maxY'] as const).map(side => boxes.map(box => box[side])),
-  );
+  const { rows } = await pool.query<FeatureRow>({
+    name: 'fetch-routing-features',
+    text: FETCH_FEATURES_SQL,
+    values: (['minX', 'minY', 'maxX', 'maxY'] as const).map(side => boxes.map(box => box[side])),
+  });
   const cellFeatures = cellIds.map((): MapFeature[] => []);
   for (const { kind, name, structure, incline, polyline, cellIndexes } of rows) {
     const feature = { kind, name, structure, incline, path: buildPath(decodePolyline(polyline)) };
@@ -95,7 +96,9 @@ export function createSurroundingsLoader(pool: Pool) {
     }
     const getCell = (point: LatLon) => cells.get(getCellId(point)) ?? emptyCell;
     return {
-      findWays: (point, radiusM) => getCell(point).findWays(point, radiusM),
+      findWayBeside: (point, radiusM, isAccepted) =>
+        getCell(point).findWayBeside(point, radiusM, isAccepted),
+      findWaysAt: point => getCell(point).findWaysAt(point),
       findObjects: (point, radiusM, kinds) => getCell(point).findObjects(point, radiusM, kinds),
       findEnclosingArea: (point, kinds) => getCell(point).findEnclosingArea(point, kinds),
     };

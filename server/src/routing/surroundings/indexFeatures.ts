@@ -8,15 +8,14 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import RBush, { type BBox } from 'rbush';
 import { computeBox } from './computeBox';
 import type { FeatureKind, MapFeature } from './MapFeature';
-import type { NearbyFeature, NearbyWay, Surroundings } from './Surroundings';
+import { SAME_POINT_TOLERANCE_M, type Surroundings, type WaySegment } from './Surroundings';
 
 interface ObjectEntry extends BBox {
   feature: MapFeature;
 }
 
-interface WayEntry extends ObjectEntry {
+interface WayEntry extends BBox, WaySegment {
   segmentIndex: number;
-  bearingDeg: number;
 }
 
 const isWay = ({ kind }: MapFeature) => kind === 'street' || kind === 'path';
@@ -29,18 +28,6 @@ function listWayEntries(feature: MapFeature): WayEntry[] {
     const bearingDeg = computeBearingDeg(start, end);
     return { minX, minY, maxX, maxY, feature, segmentIndex, bearingDeg };
   });
-}
-
-function measureWay({ feature, segmentIndex, bearingDeg }: WayEntry, point: LatLon): NearbyWay {
-  const { offsetM, distanceM } = projectOntoSegment(feature.path, segmentIndex, point);
-  const isBeside = offsetM > 0 && offsetM < feature.path.lengthM;
-  return { feature, distanceM, bearingDeg, isBeside };
-}
-
-function selectWithin<Nearby extends NearbyFeature>(candidates: Nearby[], radiusM: number) {
-  return candidates
-    .filter(candidate => candidate.distanceM <= radiusM)
-    .sort((left, right) => left.distanceM - right.distanceM);
 }
 
 function isInsideArea({ lat, lon }: LatLon, area: MapFeature): boolean {
@@ -64,19 +51,36 @@ export function indexFeatures(features: readonly MapFeature[]): Surroundings {
   }
 
   return {
-    findWays(point, radiusM) {
-      const entries = wayIndex.search(computeBox([point], radiusM));
-      return selectWithin(
-        entries.map(entry => measureWay(entry, point)),
-        radiusM,
-      );
+    findWayBeside(point, radiusM, isAccepted) {
+      let nearest: WayEntry | null = null;
+      let nearestDistanceM = radiusM;
+      for (const entry of wayIndex.search(computeBox([point], radiusM)).filter(isAccepted)) {
+        const { path } = entry.feature;
+        const { offsetM, distanceM } = projectOntoSegment(path, entry.segmentIndex, point);
+        if (distanceM <= nearestDistanceM && offsetM > 0 && offsetM < path.lengthM) {
+          nearest = entry;
+          nearestDistanceM = distanceM;
+        }
+      }
+      return nearest;
+    },
+    findWaysAt(point) {
+      return wayIndex
+        .search(computeBox([point], SAME_POINT_TOLERANCE_M))
+        .filter(
+          ({ feature, segmentIndex }) =>
+            projectOntoSegment(feature.path, segmentIndex, point).distanceM <=
+            SAME_POINT_TOLERANCE_M,
+        );
     },
     findObjects(point, radiusM, kinds) {
-      const candidates = searchObjects(point, radiusM, kinds).map(feature => ({
-        feature,
-        distanceM: projectOntoPath(feature.path, point).distanceM,
-      }));
-      return selectWithin(candidates, radiusM);
+      return searchObjects(point, radiusM, kinds)
+        .map(feature => ({
+          feature,
+          distanceM: projectOntoPath(feature.path, point).distanceM,
+        }))
+        .filter(nearby => nearby.distanceM <= radiusM)
+        .sort((left, right) => left.distanceM - right.distanceM);
     },
     findEnclosingArea(point, kinds) {
       const areas = searchObjects(point, 0, kinds);
