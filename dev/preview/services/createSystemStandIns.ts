@@ -17,6 +17,11 @@ export function createSystemStandIns(
     lifecycle: {
       watchForeground: onChange =>
         device.watch('isInBackground', isInBackground => onChange(!isInBackground)),
+      watchBackButton(onBack) {
+        const handleKeyDown = ({ key }: KeyboardEvent) => key === 'Escape' && onBack();
+        window.addEventListener('keydown', handleKeyDown);
+        return () => window.removeEventListener('keydown', handleKeyDown);
+      },
       hideLaunchScreen: () => document.getElementById('launch-screen')?.remove(),
     },
     network: {

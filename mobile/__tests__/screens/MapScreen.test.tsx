@@ -136,6 +136,29 @@ describe('categories', () => {
     expect(screen.getByRole('heading', { name: 'Café Linden' })).toBeOnTheScreen();
   });
 
+  test('returns from Place Detail to the results on the back button', async () => {
+    const services = await renderLocatedApp();
+    await pressControl('Café', 'radio');
+    await pressControl(/^Café Linden, Mill/);
+
+    await emitEvent(services.events.backButton);
+
+    expect(screen.getByText('Cafés nearby')).toBeOnTheScreen();
+  });
+
+  test('fits the results that arrive after Retry', async () => {
+    const services = await renderLocatedApp();
+    services.geoApi.findPlacesByCategory.mockRejectedValueOnce(new GeoApiError('no_connection'));
+    await pressControl('Café', 'radio');
+
+    await pressControl('Retry');
+
+    expect(getLastCameraMove(services)[0].center.lon).toBeCloseTo(
+      buildPoint({ eastM: 100 }).lon,
+      5,
+    );
+  });
+
   test('closes the results when the selected chip is pressed again', async () => {
     await renderLocatedApp();
     await pressControl('Café', 'radio');

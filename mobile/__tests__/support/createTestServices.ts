@@ -30,6 +30,7 @@ export function createTestServices({
     fix: createEmitter(),
     locationError: createEmitter(),
     heading: createEmitter(),
+    backButton: createEmitter(),
     foreground: createEmitter(true),
     connection: createEmitter(true),
     accessibility: createEmitter({
@@ -96,7 +97,11 @@ export function createTestServices({
       updateNotification: jest.fn(async () => {}),
       stop: jest.fn(async () => {}),
     },
-    lifecycle: { watchForeground: events.foreground.subscribe, hideLaunchScreen: jest.fn() },
+    lifecycle: {
+      watchForeground: events.foreground.subscribe,
+      watchBackButton: events.backButton.subscribe,
+      hideLaunchScreen: jest.fn(),
+    },
     network: { watchConnection: events.connection.subscribe },
     accessibility: {
       watchSettings: events.accessibility.subscribe,

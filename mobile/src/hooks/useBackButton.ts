@@ -1,16 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
+import { useServices } from './useServices';
 
 /** Calls `onBack`, which must be stable, instead of Android's default back action on the focused screen. */
 export function useBackButton(onBack: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
+  const { lifecycle } = useServices();
+  useFocusEffect(useCallback(() => lifecycle.watchBackButton(onBack), [lifecycle, onBack]));
 }

@@ -3,6 +3,8 @@ export type Unsubscribe = () => void;
 export interface LifecycleService {
   /** Reports the current value, then each change. */
   watchForeground(onChange: (isForeground: boolean) => void): Unsubscribe;
+  /** While subscribed, Android's back button calls `onBack` instead of leaving the screen. */
+  watchBackButton(onBack: () => void): Unsubscribe;
   /** Removes the launch screen, which covers the app until the stored theme is applied. */
   hideLaunchScreen(): void;
 }

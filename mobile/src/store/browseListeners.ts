@@ -5,7 +5,6 @@ import {
   BROWSE_ZOOM,
   browsingCleared,
   PLACE_ZOOM,
-  categorySearched,
   selectCategoryRequest,
   framingRequested,
   openingViewFramed,
@@ -16,10 +15,15 @@ import { connectionChanged } from './deviceSlice';
 import { geoQueries } from './geoQueries';
 import { sessionStarted, sessionStopped } from './guidance/actions';
 import { selectLastFix } from './guidance/locationSlice';
-import type { StartAppListening } from './types';
+import type { RootState, StartAppListening } from './types';
 
 /** Category results are framed with this many of the nearest places in view. */
 const FRAMED_PLACE_COUNT = 8;
+
+function selectCategoryPlaces(state: RootState) {
+  const request = selectCategoryRequest(state);
+  return request && geoQueries.endpoints.findPlacesByCategory.select(request)(state).data;
+}
 
 /** Frames the Map: on the covered area, the first fix, category results, and the user after a trip. */
 export function startBrowseListeners(startListening: StartAppListening): void {
@@ -44,14 +48,12 @@ export function startBrowseListeners(startListening: StartAppListening): void {
   });
 
   startListening({
-    actionCreator: categorySearched,
-    async effect({ payload: request }, { dispatch, getState }) {
-      const { data: places = [] } = await dispatch(
-        geoQueries.endpoints.findPlacesByCategory.initiate(request, { subscribe: false }),
-      );
-      const isShowingResults =
-        selectCategoryRequest(getState()) === request && !selectSelectedPlace(getState());
-      if (places.length > 0 && isShowingResults) {
+    predicate: (_action, state, previousState) =>
+      selectCategoryPlaces(state) !== selectCategoryPlaces(previousState),
+    effect(_action, { dispatch, getState }) {
+      const request = selectCategoryRequest(getState());
+      const places = selectCategoryPlaces(getState());
+      if (request && places?.length && !selectSelectedPlace(getState())) {
         const points = [request.near, ...places.slice(0, FRAMED_PLACE_COUNT)];
         dispatch(framingRequested({ points, maxZoom: PLACE_ZOOM }));
       }

@@ -40,6 +40,15 @@ test('Resume continues from the current position without a request', async () =>
   expect(services.geoApi.planRoutes).not.toHaveBeenCalled();
 });
 
+test('Arrived omits the duration of a resumed trip', async () => {
+  const { services } = await renderApp(createServicesWithRecord());
+  await pressControl('Resume');
+
+  await sendFix(services, [200, 300]);
+
+  expect(screen.getByText('500 m')).toBeOnTheScreen();
+});
+
 test('the offer can be dismissed', async () => {
   await renderApp(createServicesWithRecord());
 

@@ -27,7 +27,7 @@ function selectArrival(state: RootState) {
   if (!session?.lastAccurateFix) {
     return null;
   }
-  const { route, lastAccurateFix: fix, earlierDistanceM, startedAtMs } = session;
+  const { route, lastAccurateFix: fix, earlierDistanceM, isResumed, startedAtMs } = session;
   const units = selectUnits(state);
   return {
     name: route.destination.name,
@@ -36,7 +36,7 @@ function selectArrival(state: RootState) {
       : `It’s ${formatDirection(fix, route.destination, units)} of you`,
     tripText: joinDetails(
       formatDistance(earlierDistanceM + route.distanceM, units),
-      formatDuration((fix.ts - startedAtMs) / 1000),
+      !isResumed && formatDuration((fix.ts - startedAtMs) / 1000),
     ),
   };
 }

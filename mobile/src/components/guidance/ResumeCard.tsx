@@ -39,7 +39,7 @@ export function ResumeCard() {
   const { route } = offer;
 
   function resumeSession() {
-    dispatch(sessionStarted(route));
+    dispatch(sessionStarted(route, { isResumed: true }));
     navigation.navigate('Navigation');
   }
 

@@ -21,9 +21,12 @@ import { vibration } from './vibration';
 /** The development server, which an Android phone reaches through `adb reverse`. */
 const DEFAULT_API_BASE_URL = 'http://127.0.0.1:4000';
 
+// react-native-dotenv does not inline an operand of `||` in code that is instrumented for coverage.
+const resolveBaseUrl = (configuredUrl?: string) => configuredUrl || DEFAULT_API_BASE_URL;
+
 export function createNativeServices(): AppServices {
   return {
-    geoApi: createHttpGeoApi(API_BASE_URL || DEFAULT_API_BASE_URL),
+    geoApi: createHttpGeoApi(resolveBaseUrl(API_BASE_URL)),
     map: selectMapComponents(GOOGLE_MAPS_API_KEY),
     location: createLocationService(),
     compass,

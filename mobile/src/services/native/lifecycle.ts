@@ -1,4 +1,4 @@
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, BackHandler, type AppStateStatus } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import type { LifecycleService } from '../device';
 
@@ -18,5 +18,14 @@ export const lifecycle: LifecycleService = {
     return () => subscription.remove();
   },
 
-  hideLaunchScreen: () => void BootSplash.hide({ fade: true }),
+  watchBackButton(onBack) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+
+  // No fade: the reduced-motion setting may not have been read yet.
+  hideLaunchScreen: () => void BootSplash.hide(),
 };

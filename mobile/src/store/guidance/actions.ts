@@ -8,8 +8,8 @@ export const fixAccepted = createAction<Fix>('guidance/fixAccepted');
 /** With `isJoiningRoute`, the user is still on the way to the route, so being off it is expected. */
 export const sessionStarted = createAction(
   'guidance/sessionStarted',
-  (route: RouteOption, { isJoiningRoute = false } = {}) => ({
-    payload: { route, isJoiningRoute, startedAtMs: Date.now() },
+  (route: RouteOption, { isJoiningRoute = false, isResumed = false } = {}) => ({
+    payload: { route, isJoiningRoute, isResumed, startedAtMs: Date.now() },
   }),
 );
 

@@ -22,6 +22,8 @@ export interface Session {
   lastAccurateFix: Fix | null;
   /** True until the user reaches a route that they started away from. */
   isJoiningRoute: boolean;
+  /** The trip began before `startedAtMs`, at a time that is not stored. */
+  isResumed: boolean;
   startedAtMs: number;
   /** Distance covered on routes that a reroute replaced. */
   earlierDistanceM: number;
