@@ -18,6 +18,8 @@ describe('parseCoordinates', () => {
     '+60.17, +24.94',
     '60.17° N, 24.94° E',
     '60.17n 24.94e',
+    'N 60.17 E 24.94',
+    `N60°10.2' E024°56.4'`,
     '60.17\u00a024.94',
     `60°10'12.0"N 24°56'24.0"E`,
     '60° 10′ 12″ N, 24° 56′ 24″ E',
@@ -30,15 +32,18 @@ describe('parseCoordinates', () => {
     });
   });
 
-  test.each(['-33.9, -70.6', '−33.9, −70.6', '33.9° S, 70.6° W', `33°54'S 70°36'W`])(
-    'reads %j as south and west',
-    text => {
-      expect(parseCoordinates(text)).toEqual({
-        lat: expect.closeTo(-33.9, 9),
-        lon: expect.closeTo(-70.6, 9),
-      });
-    },
-  );
+  test.each([
+    '-33.9, -70.6',
+    '−33.9, −70.6',
+    '33.9° S, 70.6° W',
+    'S 33.9 W 70.6',
+    `33°54'S 70°36'W`,
+  ])('reads %j as south and west', text => {
+    expect(parseCoordinates(text)).toEqual({
+      lat: expect.closeTo(-33.9, 9),
+      lon: expect.closeTo(-70.6, 9),
+    });
+  });
 
   test.each([
     ['a name', 'Cafe 60.17, 24.94'],

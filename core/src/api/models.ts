@@ -90,7 +90,7 @@ export const routeOptionSchema = z.object({
 });
 export type RouteOption = z.infer<typeof routeOptionSchema>;
 
-export const errorCodeSchema = z.enum([
+const errorCodeSchema = z.enum([
   'invalid_parameter',
   'route_too_long',
   'not_found',

@@ -9,8 +9,10 @@ const DECIMAL_DEGREES_PATTERN = String.raw`\d{1,3}[.,]\d+ ?°?`;
 const BELOW_SIXTY_PATTERN = String.raw`[0-5]?\d(?:[.,]\d+)?`;
 const SEXAGESIMAL_PATTERN = String.raw`\d{1,3}° ?${BELOW_SIXTY_PATTERN}['′’](?: ?${BELOW_SIXTY_PATTERN}["″”])?`;
 const ORDINATE_PATTERN = String.raw`[+\-−]?(?:${SEXAGESIMAL_PATTERN}|${DECIMAL_DEGREES_PATTERN})`;
+const LATITUDE_PATTERN = `${ORDINATE_PATTERN} ?[NS]?|[NS] ?${ORDINATE_PATTERN}`;
+const LONGITUDE_PATTERN = `${ORDINATE_PATTERN} ?[EW]?|[EW] ?${ORDINATE_PATTERN}`;
 const COORDINATES_PATTERN = new RegExp(
-  String.raw`^\(? ?(${ORDINATE_PATTERN} ?[NS]?) ?[,; ] ?(${ORDINATE_PATTERN} ?[EW]?) ?\)?$`,
+  String.raw`^\(? ?(${LATITUDE_PATTERN}) ?[,; ] ?(${LONGITUDE_PATTERN}) ?\)?$`,
   'i',
 );
 
@@ -22,8 +24,8 @@ function parseOrdinate(text: string): number {
 }
 
 /**
- * Parses coordinates as map apps copy them: "60.17, 24.94", "60,17 24,94", "60.17° N, 24.94° E"
- * or 60°10'12"N 24°56'24"E.
+ * Parses coordinates as map apps copy them: "60.17, 24.94", "60,17 24,94", "60.17° N, 24.94° E",
+ * "N 60.17 E 24.94" or 60°10'12"N 24°56'24"E.
  */
 export function parseCoordinates(text: string): LatLon | null {
   // Collapsing whitespace first keeps the pattern from backtracking over long runs of it.

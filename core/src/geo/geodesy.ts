@@ -5,6 +5,8 @@ import { bearingToAzimuth } from '@turf/helpers';
 import type { LatLon } from '../api/models';
 
 export const EARTH_RADIUS_M = 6_371_000;
+/** Along a meridian. */
+export const METERS_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 const COMPASS_DIRECTIONS = [
   'north',

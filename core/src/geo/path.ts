@@ -1,7 +1,5 @@
 import type { LatLon } from '../api/models';
-import { computeDistanceM, EARTH_RADIUS_M, wrapDegrees } from './geodesy';
-
-const METERS_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
+import { computeDistanceM, METERS_PER_DEGREE, wrapDegrees } from './geodesy';
 
 /** A polyline of at least two points, with each point's distance from the start. */
 export interface Path {
