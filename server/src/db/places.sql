@@ -71,7 +71,10 @@ SELECT
       'square', 'castle', 'townhall', 'ferry_terminal', 'bus_station', 'quarter', 'neighbourhood'
     ) THEN 0.4
     -- These often carry the name of the place that they belong to.
-    WHEN category IN ('parking', 'parking_entrance', 'vending_machine') THEN 0
+    WHEN category IN (
+      'parking', 'parking_entrance', 'bicycle_parking', 'bicycle_rental', 'car_wash', 'charging_station',
+      'taxi', 'vending_machine'
+    ) THEN 0
     WHEN category IN ('bus_stop', 'tram_stop') THEN 0.1
     WHEN tags ?| ARRAY['amenity', 'shop', 'tourism', 'healthcare', 'leisure', 'office', 'craft', 'historic'] THEN 0.2
     ELSE 0
@@ -113,11 +116,11 @@ merged_features AS (
     coalesce(tags ->> 'branch', '') AS branch
   FROM clustered_features
   WINDOW duplicates AS (PARTITION BY lower(name), duplicate_radius_deg, cluster_index)
-  -- A shop represents the building of the same name, and a station its platforms.
+  -- A shop represents the building of the same name, a station its platforms and a bank its ATM.
   ORDER BY
     lower(name), duplicate_radius_deg, cluster_index,
     tags ?| ARRAY['amenity', 'shop', 'tourism'] DESC, clustered_features.prominence DESC,
-    tags ? 'addr:housenumber' DESC, osm_id
+    category = 'atm', tags ? 'addr:housenumber' DESC, osm_id
 )
 SELECT
   row_number() OVER (ORDER BY ST_GeoHash(location::geometry), id)::int AS document_index, *

@@ -46,6 +46,8 @@ describe('finds a place by', () => {
     ['its name without a space', 'petitmatin', 'Petit Matin'],
     ['its name with an extra space', 'media corner', 'Mediacorner'],
     ['"and" for an ampersand', 'jack and jill', 'Jack & Jill'],
+    ['"and" between two initials', 'h and m', 'H&M'],
+    ['its means of transport', 'tram', 'Rathaus'],
     ['an abbreviation', 'St. Anne', 'Saint Anne'],
     ['an alternative name', 'pilgrim rest', 'Saint Anne'],
     ['its English name', 'house of books', 'Книжный дом'],
@@ -104,6 +106,10 @@ describe('ranking', () => {
     expect(await searchNames('Subway')).toEqual(['Subway', 'Exit A']);
   });
 
+  test("puts a museum's name before the same alternative name of a station", async () => {
+    expect(await searchNames('Zughaus')).toEqual(['Zughaus', 'Ostbahnhof']);
+  });
+
   test('corrects no typo when the query matches a place nearby', async () => {
     expect(await searchNames('marple')).toEqual(['Marple']);
   });
@@ -150,6 +156,14 @@ describe('duplicates', () => {
     expect(await searchPlaces('Petit Matin')).toMatchObject([{ category: 'cafe' }]);
   });
 
+  test('a shop represents the bicycle parking of the same name', async () => {
+    expect(await searchPlaces('Flatpack')).toMatchObject([{ category: 'furniture' }]);
+  });
+
+  test('a bank represents the ATM of the same name', async () => {
+    expect(await searchPlaces('Nordkasse')).toMatchObject([{ category: 'bank' }]);
+  });
+
   test('a park and a restaurant of the same name in it give two rows', async () => {
     const places = await searchPlaces('Lindenhof');
 
@@ -174,6 +188,9 @@ describe('addresses', () => {
     ['Hamnvägen 1', 'Harbour Road 1'],
     ['1234AB 1', 'Harbour Road 1'],
     ['Harbour Road 1, 1234 AB Testheim, Germany', 'Harbour Road 1'],
+    ['Harbour Road 1 1234 AB Testheim Germany', 'Harbour Road 1'],
+    ['Harbour Road 12 B 23', 'Harbour Road 12B'],
+    ['Harbour Road 12 flat 3', 'Harbour Road 12'],
     ['350 5th ave', '5th Avenue 350'],
     ['Unmapped Close 3', 'Unmapped Close 3'],
   ])('"%s" finds %s', async (query, expectedName) => {
@@ -268,6 +285,7 @@ describe('findPlacesByCategory', () => {
       { name: 'Sparbank', category: 'atm', source: 'category' },
       { name: 'ATM', category: 'atm', source: 'category' },
       { name: 'Cashnet ATM', category: 'atm', source: 'category' },
+      { name: 'Nordkasse', category: 'atm', source: 'category' },
     ]);
   });
 
@@ -295,6 +313,27 @@ describe('reverseGeocode', () => {
       name: 'Harbour Road',
       category: 'street',
     });
+  });
+
+  test('reads no row for a point far from the data', async () => {
+    const client = await pool.connect();
+    async function countReadRows() {
+      const { rows } = await client.query(
+        'SELECT sum(seq_tup_read + idx_tup_fetch)::int AS count FROM pg_stat_xact_user_tables',
+      );
+      return rows[0].count;
+    }
+    try {
+      // The fixture's tables are too small for the planner to prefer an index.
+      await client.query('BEGIN; SET LOCAL enable_seqscan = off');
+      const initialRowCount = await countReadRows();
+
+      await createPostgisPlaceSource(client).reverseGeocode({ lat: -34, lon: 151 });
+
+      expect(await countReadRows()).toBe(initialRowCount);
+    } finally {
+      client.release(true);
+    }
   });
 
   test('names the coordinates when no street is within 250 m', async () => {

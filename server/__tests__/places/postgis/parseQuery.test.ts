@@ -3,7 +3,7 @@ import {
   parseAddressQueries,
   tokenizeQuery,
 } from '../../../src/places/postgis/parseQuery';
-import { normalizeText } from '../../../src/places/postgis/splitWords';
+import { normalizeText } from '../../../src/places/splitWords';
 
 test.each([
   ['Draaiweg 53C', 53, '53c', 'draaiweg'],
@@ -26,6 +26,10 @@ test('reads each number of a query as a possible house number', () => {
 
 test('keeps the first 12 words of a query', () => {
   expect(tokenizeQuery('word '.repeat(40))).toHaveLength(12);
+});
+
+test('keeps the last words of a query without a house number', () => {
+  expect(listRelaxedQueries('Old Market Square')).toEqual(['Old Market Square']);
 });
 
 test('relaxes a pasted address from its end', () => {

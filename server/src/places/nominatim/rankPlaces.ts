@@ -1,5 +1,5 @@
 import { computeDistanceM, MAX_PLACE_COUNT, type LatLon, type Place } from '@northstep/core';
-import { splitWords } from '../postgis/splitWords';
+import { splitWords } from '../splitWords';
 
 /** Lower is better. Nominatim also matches addresses and alternative names, which rank last. */
 const MATCH_RANKS = { wholeName: 0, partOfName: 1, otherText: 2 };

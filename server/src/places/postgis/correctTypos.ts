@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import { listPrefixes, toContextTerm, toNameTerm } from './indexEntry';
 import type { Token } from './parseQuery';
-import { isAlphabetic } from './splitWords';
+import { isAlphabetic } from '../splitWords';
 import { readTermStatistics } from './termStatistics';
 
 const TYPO_WEIGHT = 0.7;

@@ -4,8 +4,8 @@ import { buildPointPlace } from '../buildPointPlace';
 import type { PlaceSource } from '../PlaceSource';
 import { searchPlaces } from './searchPlaces';
 
-export const MAX_ADDRESS_DISTANCE_M = 100;
-export const MAX_STREET_DISTANCE_M = 250;
+const MAX_ADDRESS_DISTANCE_M = 100;
+const MAX_STREET_DISTANCE_M = 250;
 
 const POINT = 'ST_MakePoint($2, $1)::geography';
 
@@ -18,18 +18,22 @@ const SELECT_BY_CATEGORY = `
   ORDER BY location <-> ${POINT}
   LIMIT ${MAX_PLACE_COUNT}`;
 
-// LIMIT 1 stops after the first branch when it has a row.
+// The last LIMIT skips the second branch when the first has a row. Without ST_DWithin, a point far
+// from the data makes <-> read the whole index.
 const SELECT_NEAREST_LABEL = `
-  SELECT name, address, 'address' AS category FROM (
-    SELECT street_name || ' ' || house_number AS name, city AS address, location <-> ${POINT} AS distance_m
-    FROM addresses ORDER BY distance_m LIMIT 1
-  ) AS nearest_address
-  WHERE distance_m <= ${MAX_ADDRESS_DISTANCE_M}
-  UNION ALL
-  SELECT name, city, 'street' FROM (
-    SELECT name, city, location <-> ${POINT} AS distance_m FROM street_ways ORDER BY distance_m LIMIT 1
-  ) AS nearest_street
-  WHERE distance_m <= ${MAX_STREET_DISTANCE_M}
+  (
+    SELECT street_name || ' ' || house_number AS name, city AS address, 'address' AS category
+    FROM addresses
+    WHERE ST_DWithin(location, ${POINT}, ${MAX_ADDRESS_DISTANCE_M}, use_spheroid => false)
+    ORDER BY location <-> ${POINT}
+    LIMIT 1
+  ) UNION ALL (
+    SELECT name, city, 'street'
+    FROM street_ways
+    WHERE ST_DWithin(location, ${POINT}, ${MAX_STREET_DISTANCE_M}, use_spheroid => false)
+    ORDER BY location <-> ${POINT}
+    LIMIT 1
+  )
   LIMIT 1`;
 
 export function createPostgisPlaceSource(pool: Pool): PlaceSource {

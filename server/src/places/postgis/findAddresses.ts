@@ -2,7 +2,7 @@ import { computeDistanceM, type LatLon } from '@northstep/core';
 import type { Pool } from 'pg';
 import type { Candidate } from './findCandidates';
 import type { AddressQuery } from './parseQuery';
-import { normalizeText } from './splitWords';
+import { normalizeText } from '../splitWords';
 
 /** A block of flats can have hundreds of addresses with one base number. */
 const MAX_ADDRESS_COUNT_PER_STREET = 10;

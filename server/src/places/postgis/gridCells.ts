@@ -1,12 +1,10 @@
-import { EARTH_RADIUS_M, type LatLon } from '@northstep/core';
+import { METERS_PER_DEGREE, type LatLon } from '@northstep/core';
 
 /** Each size divides 360, so that columns wrap around at the 180th meridian. */
-export const CELL_SIZES_DEG = [0.025, 0.1, 0.4, 2, 10];
+const CELL_SIZES_DEG = [0.025, 0.1, 0.4, 2, 10];
 
 /** The index in CELL_SIZES_DEG of the cells that make up a user's region. */
 export const REGION_LEVEL = 2;
-
-const METERS_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 function formatCellTerm({ lat, lon }: LatLon, sizeDeg: number, rowOffset = 0, columnOffset = 0) {
   const columnCount = Math.round(360 / sizeDeg);

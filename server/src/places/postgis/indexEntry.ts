@@ -1,6 +1,6 @@
 import type { LatLon } from '@northstep/core';
 import { listCellTerms, REGION_LEVEL } from './gridCells';
-import { normalizeText, splitWords } from './splitWords';
+import { normalizeText, splitWords } from '../splitWords';
 import { CATEGORY_SYNONYMS } from './vocabulary';
 
 /** In characters. The index compares only this much of a longer word. */
@@ -86,7 +86,8 @@ function deduplicate(values: string[]): string[] {
 export function buildIndexEntry(document: PlaceDocument): SearchText & { terms: string[] } {
   const { name, otherNames, address, postcodes, branch, tagValues, prominence, isStreet } =
     document;
-  const names = deduplicate([name, spellWithDigraphs(name), ...otherNames].map(normalizeText));
+  const spellings = [name, spellWithDigraphs(name), name.replaceAll('&', ' and ')];
+  const names = deduplicate([...spellings, ...otherNames].map(normalizeText));
   const keywords = deduplicate(
     isStreet
       ? postcodes.map(postcode => splitWords(postcode).join(''))

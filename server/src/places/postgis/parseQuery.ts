@@ -1,5 +1,5 @@
 import { toNameTerm } from './indexEntry';
-import { foldText, splitWords } from './splitWords';
+import { foldText, normalizeText, splitWords } from '../splitWords';
 import { FILLER_WORDS, listEquivalentWords } from './vocabulary';
 
 /** Further words are ignored, which bounds the size of the index query. */
@@ -58,19 +58,33 @@ export function parseAddressQueries(query: string): AddressQuery[] {
   }));
 }
 
+/** Returns `parts` joined without the last one, then without the last two. */
+function omitLastParts(parts: string[], separator: string): string[] {
+  const omittedPartCount = Math.min(parts.length - 1, MAX_OMITTED_PART_COUNT);
+  return Array.from({ length: omittedPartCount }, (_, index) =>
+    parts.slice(0, -1 - index).join(separator),
+  );
+}
+
+/** A name without a number keeps its words: "Market" is no answer to "Market Square". */
+function isStreetAddress(query: string): boolean {
+  return parseAddressQueries(query).some(({ streetQuery }) => /\p{L}/u.test(streetQuery));
+}
+
 /**
  * Returns `query`, then the shorter queries to try when it finds nothing: without filler words,
- * and without the last comma-separated parts, which in a pasted address name a region or country.
+ * without the last comma-separated parts and, for a street address, without the last words. These
+ * name a region, a country or a flat.
  */
 export function listRelaxedQueries(query: string): string[] {
-  const parts = query.split(',');
-  const omittedPartCount = Math.min(parts.length - 1, MAX_OMITTED_PART_COUNT);
-  const shortenedQueries = Array.from({ length: omittedPartCount }, (_, index) =>
-    parts.slice(0, -1 - index).join(','),
-  );
-  const queryWithoutFillers = query
-    .split(' ')
-    .filter(word => !FILLER_WORDS.has(word.toLowerCase()))
-    .join(' ');
-  return [...new Set([query, queryWithoutFillers, ...shortenedQueries])];
+  const words = query.split(/\s+/);
+  const queries = [
+    query,
+    words.filter(word => !FILLER_WORDS.has(word.toLowerCase())).join(' '),
+    ...omitLastParts(query.split(','), ','),
+    ...omitLastParts(words, ' ').filter(isStreetAddress),
+  ];
+  // Queries that differ only in spaces and punctuation have the same results.
+  const keys = queries.map(normalizeText);
+  return queries.filter((_, index) => keys.indexOf(keys[index]!) === index);
 }

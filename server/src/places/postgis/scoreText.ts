@@ -14,7 +14,7 @@ const QUALITIES = {
 const COVERAGE_WEIGHT = 0.3;
 const NAME_START_BONUS = 0.15;
 /** A result row shows only the main name, so a partial match of another name looks unrelated. */
-const OTHER_NAME_PENALTY = 0.05;
+const OTHER_NAME_PENALTY = 0.1;
 const OTHER_NAME_PARTIAL_MATCH_PENALTY = 0.3;
 /** Every place of a category that the query names gets this score, so distance orders them. */
 export const CATEGORY_SCORE = 1.35;

@@ -33,6 +33,7 @@ export const CATEGORY_SYNONYMS = new Map<string, string[]>(
     supermarket: ['supermarkets', 'grocery', 'groceries', 'grocery store'],
     theatre: ['theater'],
     toilets: ['toilet', 'wc', 'restroom', 'bathroom'],
+    tram_stop: ['tram'],
   }),
 );
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { normalizeText, splitWords } from '../../../src/places/postgis/splitWords';
+import { normalizeText, splitWords } from '../../src/places/splitWords';
 
 test.each([
   ['Töölönkatu 4B', ['toolonkatu', '4', 'b']],
