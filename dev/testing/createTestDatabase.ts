@@ -13,7 +13,7 @@ export interface TestDatabase {
 }
 
 const DATABASE_REQUIREMENT =
-  'The tests need PostgreSQL with PostGIS and a role that may create databases and extensions.';
+  'The tests need PostgreSQL with PostGIS, and a superuser or, with PostGIS in template1, a CREATEDB role.';
 
 function getAdminDatabaseUrl(): string {
   loadEnvironmentFile();

@@ -50,6 +50,8 @@ test('treats an empty variable as unset', () => {
 test.each([
   ['DATABASE_URL', undefined],
   ['DATABASE_URL', 'mysql://127.0.0.1/northstep'],
+  ['DATABASE_URL', 'postgres://user:se/cret@127.0.0.1/northstep'],
+  ['DATABASE_URL', 'postgres://user:123#secret@127.0.0.1/northstep'],
   ['PORT', 'http'],
   ['PORT', '65536'],
   ['PORT', '40.5'],
@@ -62,6 +64,13 @@ test.each([
 ])('rejects %s=%s by name', (name, value) => {
   expect(() => parseConfig({ DATABASE_URL, [name]: value })).toThrow(`${name} must`);
 });
+
+test.each(['postgres:///northstep', 'postgresql://user@/northstep?host=/run/postgresql'])(
+  'accepts DATABASE_URL=%s, which has no host',
+  databaseUrl => {
+    expect(parseConfig({ DATABASE_URL: databaseUrl })).toMatchObject({ databaseUrl });
+  },
+);
 
 test('reports all invalid variables at once', () => {
   expect(() => parseConfig({ PORT: 'x' })).toThrow(/DATABASE_URL.*PORT/);

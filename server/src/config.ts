@@ -5,10 +5,16 @@ import { z } from 'zod';
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 const MAX_PORT = 65_535;
 
+/** pg also accepts "user@/name", without a host. A "#" would cut off the rest of the URL. */
+function isWellFormedUrl(databaseUrl: string): boolean {
+  return URL.canParse(databaseUrl.replace('@/', '@localhost/')) && !databaseUrl.includes('#');
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string('must be set to the address of PostgreSQL, as in postgres://user:password@host/name')
-    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .refine(isWellFormedUrl, 'must be a URL, with / ? and # in the password percent-encoded'),
   DATA_DIRECTORY: z.string().default('data'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce

@@ -13,6 +13,7 @@ import { createPostgisPlaceSource } from '../../src/places/postgis/createPostgis
 import { waitUntil } from '../support/asyncHelpers';
 import {
   buildNode,
+  buildSquareArea,
   buildStreet,
   EXTRACT_CENTER,
   locatePoint,
@@ -272,6 +273,27 @@ describe('the import command exits with code 1 and one message for', () => {
     const content = '<osm version="0.6"><node id="1" lat="48" lon="11"/></osm>';
 
     await expectFailure([await writeRawExtract('node.osm', content)], 'contains no streets');
+  });
+
+  test('an extract whose only ways are buildings', async () => {
+    const extractPath = join(extractDirectory, 'buildings.osm');
+    await writeExtract(extractPath, [buildSquareArea(0, 0, 20, { building: 'yes' })]);
+
+    await expectFailure([extractPath], 'contains no streets');
+  });
+
+  const STREET_OPL = 'w1 v1 Thighway=residential Nn1,n2';
+
+  test('an unsorted extract', async () => {
+    const content = ['n2 v1 x11 y48', 'n1 v1 x11.001 y48', STREET_OPL].join('\n');
+
+    await expectFailure([await writeRawExtract('unsorted.opl', content)], 'osmium sort');
+  });
+
+  test('a history file', async () => {
+    const content = ['n1 v1 x11 y48', 'n1 v2 x11 y48', 'n2 v1 x11.001 y48', STREET_OPL].join('\n');
+
+    await expectFailure([await writeRawExtract('history.opl', content)], 'osmium time-filter');
   });
 
   test('a missing osmium', async () => {

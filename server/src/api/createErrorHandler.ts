@@ -1,10 +1,9 @@
 import type { ErrorResponse } from '@northstep/core';
 import type { ErrorRequestHandler } from 'express';
-import { DatabaseError } from 'pg';
 import type { Logger } from 'pino';
+import { isMissingDatasetError } from '../db/dataset';
 import { ApiError, createNoDatasetError } from './ApiError';
 
-const UNDEFINED_TABLE_SQLSTATE = '42P01';
 const UNAVAILABLE_RETRY_AFTER_SEC = 5;
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
@@ -12,7 +11,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (error instanceof ApiError) {
       return error;
     }
-    if (error instanceof DatabaseError && error.code === UNDEFINED_TABLE_SQLSTATE) {
+    if (isMissingDatasetError(error)) {
       return createNoDatasetError();
     }
     logger.error({ error }, 'Request failed');

@@ -14,7 +14,7 @@ import {
   MAX_PENDING_STATUS_REQUEST_COUNT,
   REQUEST_TIMEOUT_MS,
 } from './limits';
-import { assertRouteWithinLimit, parseQuery } from './validation';
+import { assertRouteWithinLimit, parseQueryString } from './validation';
 
 type LoadDataset = () => Promise<LoadedDataset>;
 
@@ -27,15 +27,15 @@ export function createPlacesRouter(placeSource: PlaceSource): Router {
   const runTask = createRouterLimiter(MAX_PENDING_PLACE_REQUEST_COUNT);
   return Router()
     .get('/places/search', async (request, response) => {
-      const searchRequest = parseQuery(searchRequestSchema, request);
+      const searchRequest = parseQueryString(searchRequestSchema, request);
       response.json(await runTask(() => placeSource.searchPlaces(searchRequest)));
     })
     .get('/places/category', async (request, response) => {
-      const categoryRequest = parseQuery(categoryRequestSchema, request);
+      const categoryRequest = parseQueryString(categoryRequestSchema, request);
       response.json(await runTask(() => placeSource.findPlacesByCategory(categoryRequest)));
     })
     .get('/places/reverse', async (request, response) => {
-      const point = parseQuery(reverseRequestSchema, request);
+      const point = parseQueryString(reverseRequestSchema, request);
       response.json(await runTask(() => placeSource.reverseGeocode(point)));
     });
 }
@@ -43,7 +43,7 @@ export function createPlacesRouter(placeSource: PlaceSource): Router {
 export function createRoutesRouter(loadDataset: LoadDataset): Router {
   const runTask = createRouterLimiter(MAX_PENDING_ROUTE_REQUEST_COUNT);
   return Router().get('/routes', async (request, response) => {
-    const routeRequest = parseQuery(routeRequestSchema, request);
+    const routeRequest = parseQueryString(routeRequestSchema, request);
     assertRouteWithinLimit(routeRequest);
     const routes = await runTask(async () => {
       const { routePlanner } = await loadDataset();

@@ -3,7 +3,7 @@ import type { Request } from 'express';
 import type { ZodType } from 'zod';
 import { ApiError } from './ApiError';
 
-export function parseQuery<Output>(schema: ZodType<Output>, request: Request): Output {
+export function parseQueryString<Output>(schema: ZodType<Output>, request: Request): Output {
   const result = schema.safeParse(request.query, { error: ({ input }) => describeArity(input) });
   if (!result.success) {
     const problems = result.error.issues.map(({ path: [parameterName], message }) =>

@@ -11,6 +11,11 @@ export interface Dataset {
   extractPath: string;
 }
 
+/** Until the first import, the tables of a query do not exist. */
+export function isMissingDatasetError(error: unknown): boolean {
+  return error instanceof DatabaseError && error.code === UNDEFINED_TABLE_SQLSTATE;
+}
+
 /** Returns the live dataset, or null when nothing has been imported. */
 export async function readDataset(pool: Pool): Promise<Dataset | null> {
   try {
@@ -19,7 +24,7 @@ export async function readDataset(pool: Pool): Promise<Dataset | null> {
     );
     return rows[0] ?? null;
   } catch (error) {
-    if (error instanceof DatabaseError && error.code === UNDEFINED_TABLE_SQLSTATE) {
+    if (isMissingDatasetError(error)) {
       return null;
     }
     throw error;

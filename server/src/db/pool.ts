@@ -4,7 +4,7 @@ import { LIVE_SCHEMA } from './schemas';
 export const CONNECTION_TIMEOUT_MS = 3_000;
 export const STATEMENT_TIMEOUT_MS = 3_000;
 /** Applies when the database does not answer at all, so that it cannot report its own timeout. */
-export const QUERY_TIMEOUT_MS = 4_000;
+const QUERY_TIMEOUT_MS = 4_000;
 const MAX_CONNECTION_COUNT = 10;
 /** A new connection loads PostGIS and prepares its statements, which costs more than a search. */
 const IDLE_TIMEOUT_MS = 600_000;

@@ -38,7 +38,7 @@ async function createExtensions(client: Client): Promise<void> {
     )
     .catch(error => {
       throw new Error(
-        `Cannot create the postgis and btree_gist extensions (${error.message}). Install PostGIS and use a role that may create extensions.`,
+        `Cannot create the postgis and btree_gist extensions (${error.message}). Install PostGIS, and run "CREATE EXTENSION postgis" in this database as a superuser.`,
       );
     });
 }

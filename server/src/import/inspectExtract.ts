@@ -11,7 +11,7 @@ interface FileInfo {
     bbox: Box;
     objects_ordered: boolean;
     multiple_versions?: boolean;
-    count: { nodes: number; ways: number };
+    count: { nodes: number };
   };
 }
 
@@ -24,6 +24,13 @@ async function readFileInfo(extractPath: string): Promise<FileInfo> {
     );
   });
   return JSON.parse(stdout);
+}
+
+/** Valhalla's tile builder crashes on an extract without them. */
+async function hasHighways(extractPath: string): Promise<boolean> {
+  const options = ['--object-type=way', '--no-progress'];
+  const stdout = await runProgram('osmium', ['tags-count', ...options, extractPath, 'highway']);
+  return stdout !== '';
 }
 
 /** Ways that cross the header's box extend beyond it, and a header may claim more than the data fills. */
@@ -49,7 +56,7 @@ export async function inspectExtract(extractPath: string): Promise<Bounds> {
   }
   const fileInfo = await readFileInfo(extractPath);
   const { count, objects_ordered, multiple_versions } = fileInfo.data;
-  if (count.nodes === 0 || count.ways === 0) {
+  if (count.nodes === 0 || !(await hasHighways(extractPath))) {
     throw new Error(`${extractPath} contains no streets. It may be truncated.`);
   }
   if (!objects_ordered) {
