@@ -1,4 +1,4 @@
-import { runProgram } from './tiles/runProgram';
+import { runProgram } from './runProgram';
 
 const REQUIRED_PROGRAMS = [
   { command: 'osmium', packageName: 'osmium-tool' },

@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 import type { Bounds } from '@northstep/core';
-import { runProgram } from './tiles/runProgram';
+import { runProgram } from './runProgram';
 
 type Box = [west: number, south: number, east: number, north: number];
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Bounds } from '@northstep/core';
 import { getGraphDirectory, writeTileManifest } from '../../routing/valhalla/tileManifest';
 import { formatCountryBoundaries } from './formatCountryBoundaries';
-import { runProgram } from './runProgram';
+import { runProgram } from '../runProgram';
 import { writeRoutingExtract } from './writeRoutingExtract';
 
 // The package's `valhalla` command, which is on PATH only inside npm scripts.
@@ -57,7 +57,15 @@ export async function buildRoutingTiles({
     // The CLI neither forwards SIGTERM nor reports a crash, so the builders run directly.
     const binaryDirectory = (await runValhallaCli('print_bin_path')).trim();
     const runBuilder = (name: string, ...inputPaths: string[]) =>
-      runProgram(path.join(binaryDirectory, name), ['--config', configPath, ...inputPaths], signal);
+      runProgram(
+        path.join(binaryDirectory, name),
+        ['--config', configPath, ...inputPaths],
+        signal,
+      ).catch(error => {
+        const reason =
+          error.stderr?.trim().split('\n').at(-1).trim() || error.signal || error.message;
+        throw new Error(`${name} could not process ${extractPath}: ${reason}`, { cause: error });
+      });
     await runBuilder('valhalla_build_admins', routingExtractPath, countriesPath);
     await runBuilder('valhalla_build_tiles', routingExtractPath);
 

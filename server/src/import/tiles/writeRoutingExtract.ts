@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { runProgram } from './runProgram';
+import { runProgram } from '../runProgram';
 
 const OFF_STREET_WAY_FILTERS = [
   'w/indoor!=no',
