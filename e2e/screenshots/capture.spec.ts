@@ -3,8 +3,11 @@ import { test } from '../support/fixtures';
 import { TOURS } from '../tours';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-/** Longer than a sheet's spring, which reports no end to the page. */
+/** Longer than a sheet's animation, which reports no end to the page. */
 const ANIMATION_MS = 700;
+
+const waitForIdleMap = page =>
+  page.waitForFunction(() => window.preview.getMapState()?.isIdle ?? true);
 
 for (const { name, conditions, run } of TOURS) {
   test(name, async ({ app, page }, { project }) => {
@@ -16,8 +19,10 @@ for (const { name, conditions, run } of TOURS) {
     });
 
     async function captureState(stateName) {
+      // A new map blocks the page while it starts, which delays the sheet that moves it again.
+      await waitForIdleMap(page);
       await page.waitForTimeout(ANIMATION_MS);
-      await page.waitForFunction(() => window.preview.getMapState()?.isIdle ?? true);
+      await waitForIdleMap(page);
       await page.screenshot({
         animations: 'disabled',
         path: path.join(OUTPUT_DIRECTORY, project.name, `${name}-${stateName}.png`),
