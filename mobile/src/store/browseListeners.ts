@@ -1,5 +1,5 @@
+import { listCorners } from '@northstep/core';
 import { isAnyOf } from '@reduxjs/toolkit';
-import { listCorners } from '../utils/bounds';
 import { appStarted } from './actions';
 import {
   BROWSE_ZOOM,

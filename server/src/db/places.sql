@@ -45,6 +45,12 @@ WHERE (tags ? 'name' OR default_name IS NOT NULL OR tags ? 'brand')
   AND coalesce(category, '') !~ '^(rail|light_rail|tram|subway|level_crossing|switch|signal|construction|proposed|abandoned|disused|razed|vacant)$'
   AND (category IS NOT NULL OR NOT tags ?| ARRAY['highway', 'boundary', 'indoor', 'power', 'route', 'barrier']);
 
+-- An entrance that repeats its site's name is no further place. Routes end at the site's main entrance.
+DELETE FROM named_features AS entrance
+USING named_features AS site
+WHERE entrance.category IS NULL AND entrance.tags ? 'entrance' AND site.category IS NOT NULL
+  AND lower(site.name) = lower(entrance.name) AND ST_DWithin(site.geom, entrance.geom, 0.004);
+
 CREATE TEMPORARY TABLE place_features AS
 SELECT
   named_features.*,
@@ -83,6 +89,7 @@ SELECT
   CASE
     WHEN tags ? 'waterway' THEN 0.02
     WHEN tags ?| ARRAY['public_transport', 'railway'] OR category = 'bus_stop' THEN 0.004
+    WHEN category IS NULL AND tags ? 'entrance' THEN 0.004
     WHEN tags ?| ARRAY['place', 'natural'] OR category = 'park' THEN 0.002
     ELSE 0.0004
   END::float AS duplicate_radius_deg

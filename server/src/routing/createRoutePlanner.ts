@@ -59,8 +59,14 @@ export async function createRoutePlanner({
 
   async function findDirections(request: RouteRequest): Promise<Directions[]> {
     const { mode, from, to } = request;
-    const entrance = await findEntrance(pool, from, to);
-    const engineRoutes = await findSteeredRoutes(valhalla, { ...request, to: entrance ?? to });
+    // Few destinations have a mapped entrance, so the engine does not wait for the lookup.
+    const [routesToPoint, entrance] = await Promise.all([
+      findSteeredRoutes(valhalla, request),
+      findEntrance(pool, from, to),
+    ]);
+    const engineRoutes = entrance
+      ? await findSteeredRoutes(valhalla, { ...request, to: entrance })
+      : routesToPoint;
     if (!engineRoutes[0]) {
       return [];
     }

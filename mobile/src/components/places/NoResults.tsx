@@ -1,11 +1,10 @@
-import type { Bounds, LatLon } from '@northstep/core';
+import { isInsideBounds, listCorners, type Bounds, type LatLon } from '@northstep/core';
 import { useNavigation } from '@react-navigation/native';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { BROWSE_ZOOM, browsingCleared, framingRequested } from '../../store/browseSlice';
 import { useGetCoverageQuery } from '../../store/geoQueries';
 import { useAppDispatch } from '../../store/hooks';
-import { isInsideBounds, listCorners } from '../../utils/bounds';
 import { Button } from '../common/Button';
 import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
 

@@ -156,7 +156,11 @@ describe('duplicates', () => {
     expect(await searchPlaces('Petit Matin')).toMatchObject([{ category: 'cafe' }]);
   });
 
-  test('a shop represents the bicycle parking of the same name', async () => {
+  test('entrances of one name give one row', async () => {
+    expect(await searchPlaces('Arcadia')).toHaveLength(1);
+  });
+
+  test('a shop represents the bicycle parking and the entrance of the same name', async () => {
     expect(await searchPlaces('Flatpack')).toMatchObject([{ category: 'furniture' }]);
   });
 

@@ -60,13 +60,17 @@ const createAlongLabel = (way: WaySegment | null): Label | null =>
   way && { name: way.feature.name!, relation: 'along' };
 
 function findOutdoorLabel(point: LatLon, bearingDeg: number, surroundings: Surroundings) {
-  const isAccepted = (way: WaySegment) =>
-    way.feature.name !== null && !isEnclosed(way.feature.structure) && isParallel(way, bearingDeg);
-  return (
-    createAlongLabel(surroundings.findWayBeside(point, MAX_SIDEWALK_DISTANCE_M, isAccepted)) ??
-    createAreaLabel(surroundings.findEnclosingArea(point, ['park', 'square'])) ??
-    createAlongLabel(surroundings.findWayBeside(point, MAX_PARALLEL_DISTANCE_M, isAccepted))
+  const way = surroundings.findWayBeside(
+    point,
+    MAX_PARALLEL_DISTANCE_M,
+    nearby =>
+      nearby.feature.name !== null &&
+      !isEnclosed(nearby.feature.structure) &&
+      isParallel(nearby, bearingDeg),
   );
+  const isSidewalk = way !== null && way.distanceM <= MAX_SIDEWALK_DISTANCE_M;
+  const area = isSidewalk ? null : surroundings.findEnclosingArea(point, ['park', 'square']);
+  return createAreaLabel(area) ?? createAlongLabel(way);
 }
 
 /** Returns the label that more than half of `labels` agree on. */

@@ -24,7 +24,7 @@ export interface Surroundings {
     point: LatLon,
     radiusM: number,
     isAccepted: (way: WaySegment) => boolean,
-  ): WaySegment | null;
+  ): (WaySegment & NearbyFeature) | null;
   /** Returns the segments that pass through `point` or end at it. */
   findWaysAt(point: LatLon): WaySegment[];
   /** Measures to a point feature or to an area's outline. The nearest comes first. */

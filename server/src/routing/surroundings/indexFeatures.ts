@@ -62,7 +62,13 @@ export function indexFeatures(features: readonly MapFeature[]): Surroundings {
           nearestDistanceM = distanceM;
         }
       }
-      return nearest;
+      return (
+        nearest && {
+          feature: nearest.feature,
+          bearingDeg: nearest.bearingDeg,
+          distanceM: nearestDistanceM,
+        }
+      );
     },
     findWaysAt(point) {
       return wayIndex

@@ -1,4 +1,5 @@
 import {
+  isInsideBounds,
   MAX_ROUTE_COUNT,
   type Bounds,
   type LatLon,
@@ -8,8 +9,8 @@ import {
 
 /** Reaches a path from the middle of a lake or a forest, and a road from a pedestrian zone. */
 const MAX_SNAP_DISTANCE_M = 1000;
-/** Outside the extract the nearest known way is not the nearest way. */
-const MAX_UNCOVERED_SNAP_DISTANCE_M = 100;
+/** Also the limit outside the extract, where the nearest known way is not the nearest way. */
+const NEAR_SNAP_DISTANCE_M = 100;
 
 /** A way that connects to fewer nodes is an island, such as a courtyard or a platform. */
 const MIN_REACHABLE_NODE_COUNT = 100;
@@ -20,26 +21,22 @@ const STAIRS_PENALTY_SEC = 3600;
 
 const COSTINGS: Record<TravelMode, string> = { walk: 'pedestrian', bike: 'bicycle', car: 'auto' };
 
-function isInsideBounds({ lat, lon }: LatLon, { south, west, north, east }: Bounds): boolean {
-  const isInsideLon = west <= east ? lon >= west && lon <= east : lon >= west || lon <= east;
-  return isInsideLon && lat >= south && lat <= north;
-}
-
 export interface SnapOptions {
   coverage: Bounds;
   /** Every way within this distance is a candidate; with 0, only the nearest is. */
   radiusM: number;
+  /** Searches up to MAX_SNAP_DISTANCE_M, which about doubles the time of a short route. */
+  isWide: boolean;
 }
 
-function buildLocation(point: LatLon, { coverage, radiusM }: SnapOptions) {
+function buildLocation(point: LatLon, { coverage, radiusM, isWide }: SnapOptions) {
   return {
     lat: point.lat,
     lon: point.lon,
     radius: radiusM,
     minimum_reachability: MIN_REACHABLE_NODE_COUNT,
-    search_cutoff: isInsideBounds(point, coverage)
-      ? MAX_SNAP_DISTANCE_M
-      : MAX_UNCOVERED_SNAP_DISTANCE_M,
+    search_cutoff:
+      isWide && isInsideBounds(coverage, point) ? MAX_SNAP_DISTANCE_M : NEAR_SNAP_DISTANCE_M,
     search_filter: { exclude_tunnel: true, exclude_ferry: true },
   };
 }

@@ -13,8 +13,13 @@ const NO_ROUTE_ERROR_CODES = [
   NO_PATH_ERROR_CODE,
 ];
 
-/** The nearest way may be a one-way dead end or part of a large island, so the search widens. */
-const SNAP_RADII_M = [0, 50, 200];
+/** The nearest way may be far, a one-way dead end or part of a large island, so the search widens. */
+const SNAP_ATTEMPTS = [
+  { radiusM: 0, isWide: false },
+  { radiusM: 0, isWide: true },
+  { radiusM: 50, isWide: true },
+  { radiusM: 200, isWide: true },
+];
 
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
@@ -40,9 +45,9 @@ export async function createValhallaClient(tileDirectory: string): Promise<Valha
   const actor = createPermanentActor(valhallaConfig);
 
   async function findRoutes(request: RouteRequest): Promise<EngineRoute[]> {
-    for (const radiusM of SNAP_RADII_M) {
+    for (const attempt of SNAP_ATTEMPTS) {
       try {
-        const query = buildRouteQuery(request, { coverage, radiusM });
+        const query = buildRouteQuery(request, { coverage, ...attempt });
         const response = await actor.route({
           ...query,
           format: 'osrm',
@@ -55,7 +60,7 @@ export async function createValhallaClient(tileDirectory: string): Promise<Valha
         if (!NO_ROUTE_ERROR_CODES.includes(code)) {
           throw error;
         }
-        if (code !== NO_PATH_ERROR_CODE) {
+        if (attempt.isWide && code !== NO_PATH_ERROR_CODE) {
           break;
         }
       }

@@ -1,4 +1,4 @@
-import { isInsideBounds } from '../../src/utils/bounds';
+import { isInsideBounds } from '../../src/geo/bounds';
 
 test.each([
   [179.5, true],

@@ -1,4 +1,4 @@
-import type { Bounds, LatLon } from '@northstep/core';
+import type { Bounds, LatLon } from '../api/models';
 
 export function listCorners({ south, west, north, east }: Bounds): LatLon[] {
   return [
