@@ -44,10 +44,14 @@ describe.each(TRAVEL_MODES)('%s routes', mode => {
     expect(new Set(routes.map(route => route[field])).size).toBe(routes.length);
   });
 
-  test('have steps that add up to the route', () => {
+  test.each(['distanceM', 'durationSec'])('have steps whose %s adds up to the route', field => {
     for (const route of routes) {
-      expect(sumField(route.steps, 'distanceM')).toBe(route.distanceM);
-      expect(sumField(route.steps, 'durationSec')).toBe(route.durationSec);
+      expect(sumField(route.steps, field)).toBe(route[field]);
+    }
+  });
+
+  test('are as long as their polylines', () => {
+    for (const route of routes) {
       expect(route.distanceM).toBe(Math.round(buildPath(getPoints(route)).lengthM));
     }
   });

@@ -53,11 +53,12 @@ afterAll(async () => {
 const planRouteTo = (offset, options = {}) =>
   planner.planRoute({ from: locatePoint(0, 0), to: locatePoint(...offset), ...options });
 
-test('an escalator is announced and counts as stairs', async () => {
-  const route = await planRouteTo([0, -100]);
+test('an escalator is announced', async () => {
+  expect(getInstructions(await planRouteTo([0, -100]))[1]).toBe('Take the escalator');
+});
 
-  expect(route.steps[1].instruction).toBe('Take the escalator');
-  expect(route.hasStairs).toBe(true);
+test('an escalator counts as stairs', async () => {
+  expect((await planRouteTo([0, -100])).hasStairs).toBe(true);
 });
 
 test('avoidStairs avoids an escalator', async () => {

@@ -106,32 +106,35 @@ ANALYZE routing_main_entrances;
 -- A destination within `catchment` is reached at `geom`, a main entrance.
 CREATE TABLE routing_entrances AS
 WITH site_entrances AS (
-  SELECT site.tags, site.geom, ST_Area(site.geom::geography) AS area_m2, door.geom AS entrance
+  SELECT
+    site.tags, site.geom, ST_Area(site.geom::geography) AS area_m2, entrance.geom AS entrance_geom
   FROM osm_features AS site
   -- 0.00002 degrees is 1 to 2 m. A park's outline excludes the doors of the buildings inside it.
-  JOIN routing_main_entrances AS door
-    ON ST_DWithin(door.geom, ST_Boundary(site.geom), 0.00002)
+  JOIN routing_main_entrances AS entrance
+    ON ST_DWithin(entrance.geom, ST_Boundary(site.geom), 0.00002)
   WHERE site.tags ? 'name' AND ST_Dimension(site.geom) = 2
     AND site.tags ?| ARRAY['building', 'leisure', 'amenity', 'tourism', 'shop', 'railway']
 ),
 large_site_entrances AS (SELECT * FROM site_entrances WHERE area_m2 >= 1000)
 -- Search locates an area at one of these two points.
-SELECT ST_Buffer(centre::geography, 3)::geometry AS catchment, area_m2, entrance AS geom
+SELECT ST_Buffer(centre::geography, 3)::geometry AS catchment, area_m2, entrance_geom AS geom
 FROM large_site_entrances, unnest(ARRAY[ST_PointOnSurface(geom), ST_Centroid(geom)]) AS centre
 UNION ALL
 -- The core of a building. A shop within 15 m of the wall may have its own door.
-SELECT ST_Buffer(geom::geography, -15)::geometry, area_m2, entrance
+SELECT ST_Buffer(geom::geography, -15)::geometry, area_m2, entrance_geom
 FROM large_site_entrances WHERE tags ? 'building'
 UNION ALL
 -- A station that is mapped as a node lies on the tracks.
-SELECT ST_Buffer(station.geom::geography, 3)::geometry, 0, door.geom
+SELECT ST_Buffer(station.geom::geography, 3)::geometry, 0, entrance.geom
 FROM osm_features AS station
-JOIN routing_main_entrances AS door
-  ON ST_Intersects(door.geom, ST_Buffer(station.geom::geography, 200)::geometry)
+JOIN routing_main_entrances AS entrance
+  ON ST_Intersects(entrance.geom, ST_Buffer(station.geom::geography, 200)::geometry)
 WHERE station.tags->>'railway' = 'station' AND GeometryType(station.geom) = 'POINT'
   AND (
-    door.tags->>'railway' IN ('subway_entrance', 'train_station_entrance')
-    OR door.geom IN (SELECT entrance FROM site_entrances WHERE tags->>'building' = 'train_station')
+    entrance.tags->>'railway' IN ('subway_entrance', 'train_station_entrance')
+    OR entrance.geom IN (
+      SELECT entrance_geom FROM site_entrances WHERE tags->>'building' = 'train_station'
+    )
   );
 
 CREATE INDEX ON routing_entrances USING gist (catchment);

@@ -75,12 +75,12 @@ export function findViaStreet(
   steps: readonly Step[],
   otherRoutesSteps: readonly (readonly Step[])[],
 ): string | null {
-  const computeLeadM = (name: string) =>
+  const computeExcessM = (name: string) =>
     sumDistanceM(steps, name) -
     Math.max(0, ...otherRoutesSteps.map(otherSteps => sumDistanceM(otherSteps, name)));
   const names = new Set(steps.flatMap(step => step.streetName ?? []));
   const [best] = [...names]
-    .map(name => ({ name, leadM: computeLeadM(name) }))
-    .sort((left, right) => right.leadM - left.leadM);
+    .map(name => ({ name, excessM: computeExcessM(name) }))
+    .sort((left, right) => right.excessM - left.excessM);
   return best?.name ?? null;
 }

@@ -101,7 +101,7 @@ test('the health check fails once the tiles are deleted', async () => {
   await expect(client.checkHealth()).rejects.toThrow('No routing tiles');
 });
 
-test('an aborted build rejects and leaves no files', async () => {
+test('an aborted build leaves no files', async () => {
   const build = buildOneWay(BERLIN, 'footway', { signal: AbortSignal.abort() });
 
   await expect(build).rejects.toThrow('aborted');

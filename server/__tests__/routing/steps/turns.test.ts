@@ -147,21 +147,38 @@ describe('crossings', () => {
   });
 });
 
-test('steps start in order at vertices of any path, and never name an absent street', () => {
+describe('the steps of any path', () => {
   const coordinate = fc.integer({ min: -60, max: 60 });
   const offsets = fc.array(fc.tuple(coordinate, coordinate), { minLength: 2, maxLength: 12 });
+  const assertForAllPaths = assertSteps =>
+    fc.assert(
+      fc.property(offsets, points => {
+        assertSteps(planSteps(points.join(' '), [mainStreet]), points.length);
+      }),
+    );
 
-  fc.assert(
-    fc.property(offsets, points => {
-      const steps = planSteps(points.join(' '), [mainStreet]);
+  test('run in order from its first vertex to its last', () => {
+    assertForAllPaths((steps, vertexCount) => {
       const vertexIndexes = steps.map(step => step.vertexIndex);
 
       expect(vertexIndexes).toEqual(vertexIndexes.toSorted((left, right) => left - right));
-      expect([vertexIndexes[0], vertexIndexes.at(-1)]).toEqual([0, points.length - 1]);
-      for (const { instruction, streetName } of steps) {
+      expect([vertexIndexes[0], vertexIndexes.at(-1)]).toEqual([0, vertexCount - 1]);
+    });
+  });
+
+  test('have well-formed text', () => {
+    assertForAllPaths(steps => {
+      for (const { instruction } of steps) {
         expect(instruction).not.toMatch(/null|undefined|false|\s$|\s\s|\.$/);
+      }
+    });
+  });
+
+  test('never name an absent street', () => {
+    assertForAllPaths(steps => {
+      for (const { streetName } of steps) {
         expect([null, 'Main Street']).toContain(streetName);
       }
-    }),
-  );
+    });
+  });
 });

@@ -1,6 +1,6 @@
 import type { Crossing } from './findCrossings';
 import type { Facility } from './findFacilities';
-import type { Side } from './findForkSide';
+import type { Side } from './pathAngles';
 
 /** The turns into and out of a crossing or a facility. Null is straight on. */
 export interface SideTurns {

@@ -5,9 +5,15 @@ import { isWayLabel } from './describeSegments';
 import { MIN_TURN_ANGLE_DEG } from './findCorners';
 import { MIN_STEP_LENGTH_M, type DecisionPoint } from './findDecisionPoints';
 import type { Facility } from './findFacilities';
-import { findForkSide, getSide, type Side } from './findForkSide';
+import { findForkSide } from './findForkSide';
 import { computeGapM, getLengthM } from './intervals';
-import { computeChordBearingDeg, computeNetTurnDeg } from './pathAngles';
+import {
+  computeChordBearingDeg,
+  computeLateralDistanceM,
+  computeNetTurnDeg,
+  getSide,
+  type Side,
+} from './pathAngles';
 import type { SelectedCrossing, Transition } from './selectCrossing';
 
 /** A way that bends less than this needs no instruction unless another way goes straight on. */
@@ -19,7 +25,11 @@ const MIN_DOUBLE_TURN_SHIFT_M = 9;
 const MIN_REVERSAL_DEG = 130;
 /** Two branches that diverge less than this over BEND_WINDOW_M still follow the same street. */
 const MIN_STREET_FORK_BEND_DEG = 20;
-const JUNCTION_REACH_M = 10;
+const MAX_JUNCTION_GAP_M = 10;
+/** A facility's direction is that of its first or last metres. */
+const FACILITY_BEARING_WINDOW_M = 2;
+/** Gives a direction to an elevator, which has no length. */
+const FACILITY_MARGIN_M = 0.5;
 
 function findTurnSide(fromBearingDeg: number, toBearingDeg: number): Side | null {
   const angleDeg = computeTurnAngleDeg(fromBearingDeg, toBearingDeg);
@@ -44,8 +54,16 @@ function chooseFacilityAction(
   if (facility.kind === 'roundabout') {
     return { type: 'roundabout', side: endM < path.lengthM ? findTurnSide(inDeg, outDeg) : null };
   }
-  const entryDeg = computeChordBearingDeg(path, startM - 0.5, Math.min(endM, startM + 2));
-  const exitDeg = computeChordBearingDeg(path, Math.max(startM, endM - 2), endM + 0.5);
+  const entryDeg = computeChordBearingDeg(
+    path,
+    startM - FACILITY_MARGIN_M,
+    Math.min(endM, startM + FACILITY_BEARING_WINDOW_M),
+  );
+  const exitDeg = computeChordBearingDeg(
+    path,
+    Math.max(startM, endM - FACILITY_BEARING_WINDOW_M),
+    endM + FACILITY_MARGIN_M,
+  );
   const hasExit = getLengthM(facility) < MIN_STEP_LENGTH_M && point.endM < path.lengthM;
   return {
     type: 'facility',
@@ -84,9 +102,10 @@ function findDoubleTurn({ path }: RouteAnalysis, point: DecisionPoint, netAngleD
     return null;
   }
   const [firstSide, secondSide] = [getSide(first.angleDeg), getSide(last.angleDeg)];
-  const shiftM =
-    computeDistanceM(interpolatePoint(path, point.startM), interpolatePoint(path, point.endM)) *
-    Math.sin((Math.min(90, Math.abs(first.angleDeg)) * Math.PI) / 180);
+  const shiftM = computeLateralDistanceM(
+    computeDistanceM(interpolatePoint(path, point.startM), interpolatePoint(path, point.endM)),
+    Math.min(90, Math.abs(first.angleDeg)),
+  );
   const isDoubleTurn =
     firstSide === secondSide
       ? Math.abs(netAngleDeg) >= MIN_REVERSAL_DEG
@@ -111,7 +130,7 @@ export function chooseAction(
   const angleDeg = computeTurnDeg(analysis, point);
   const bendDeg = Math.abs(computeNetTurnDeg(path, point.startM, point.endM, BEND_WINDOW_M));
   const junctions = analysis.junctions.filter(
-    ({ offsetM }) => computeGapM(point, offsetM) <= JUNCTION_REACH_M,
+    ({ offsetM }) => computeGapM(point, offsetM) <= MAX_JUNCTION_GAP_M,
   );
   const isNewName = point.isRequired || labelBefore?.name !== labelAfter?.name;
   const isSameStreet = !isNewName && isWayLabel(labelAfter);

@@ -22,29 +22,31 @@ export interface DecisionPoint extends Interval {
   isRequired: boolean;
 }
 
-const createPoint = (offsetM: number): DecisionPoint => ({
-  startM: offsetM,
-  endM: offsetM,
+const createPoint = (startM: number, endM = startM): DecisionPoint => ({
+  startM,
+  endM,
   corners: [],
   facility: null,
   isRequired: false,
 });
 
+/** Splits `corners` at the widest gap until one instruction can describe each group. */
 function groupCorners(corners: Corner[], crossings: RouteAnalysis['crossings']): DecisionPoint[] {
   if (corners.length === 0) {
     return [];
   }
   const interval = { startM: corners[0]!.offsetM, endM: corners.at(-1)!.offsetM };
-  const gaps = corners.slice(1).map((corner, index) => {
+  // Each gap as a fraction of the longest that a group may contain.
+  const gapRatios = corners.slice(1).map((corner, index) => {
     const gap = { startM: corners[index]!.offsetM, endM: corner.offsetM };
     const hasCrossing = crossings.some(({ offsetM }) => computeGapM(gap, offsetM) === 0);
     return getLengthM(gap) / (hasCrossing ? MAX_CORNER_GROUP_LENGTH_M : MIN_STEP_LENGTH_M);
   });
-  const widestGap = Math.max(0, ...gaps);
-  if (widestGap < 1 && getLengthM(interval) <= MAX_CORNER_GROUP_LENGTH_M) {
-    return [{ ...createPoint(0), ...interval, corners }];
+  const maxGapRatio = Math.max(0, ...gapRatios);
+  if (maxGapRatio < 1 && getLengthM(interval) <= MAX_CORNER_GROUP_LENGTH_M) {
+    return [{ ...createPoint(interval.startM, interval.endM), corners }];
   }
-  const splitIndex = gaps.indexOf(widestGap) + 1;
+  const splitIndex = gapRatios.indexOf(maxGapRatio) + 1;
   return [corners.slice(0, splitIndex), corners.slice(splitIndex)].flatMap(part =>
     groupCorners(part, crossings),
   );
@@ -55,11 +57,11 @@ const hasSeparateExit = (facility: Facility) =>
 
 /** A facility's instruction covers the turn into it and, when it is short, the turn after it. */
 function createFacilityPoint(facility: Facility, corners: readonly Corner[]): DecisionPoint {
-  const exitReachM = facility.kind === 'roundabout' ? ROUNDABOUT_EXIT_LENGTH_M : 0;
+  const exitLengthM = facility.kind === 'roundabout' ? ROUNDABOUT_EXIT_LENGTH_M : 0;
   const ownCorners = corners.filter(
     ({ offsetM }) =>
       offsetM > facility.startM - MIN_STEP_LENGTH_M &&
-      offsetM < Math.max(facility.startM + MIN_STEP_LENGTH_M, facility.endM + exitReachM),
+      offsetM < Math.max(facility.startM + MIN_STEP_LENGTH_M, facility.endM + exitLengthM),
   );
   const offsetsM = [facility.startM, facility.endM, ...ownCorners.map(corner => corner.offsetM)];
   return {
@@ -71,12 +73,10 @@ function createFacilityPoint(facility: Facility, corners: readonly Corner[]): De
   };
 }
 
-/** Returns the places where a step may start, in the order of travel. */
+/** Returns the points at which a step may start, in the order of travel. */
 export function findDecisionPoints(analysis: RouteAnalysis): DecisionPoint[] {
   const { path, segments, crossings, facilities, junctions, connectorLengthM } = analysis;
   const points: DecisionPoint[] = [];
-  const findPointNear = (offsetM: number, maxGapM: number) =>
-    points.find(point => computeGapM(point, offsetM) < maxGapM);
 
   let corners = analysis.corners;
   for (const [index, facility] of facilities.entries()) {
@@ -108,7 +108,8 @@ export function findDecisionPoints(analysis: RouteAnalysis): DecisionPoint[] {
 
   const forksM = junctions.filter(findForkSide).map(junction => junction.offsetM);
   for (const offsetM of [...findNameChangesM(segments), ...forksM]) {
-    if (offsetM > connectorLengthM && !findPointNear(offsetM, MIN_MINOR_POINT_GAP_M)) {
+    const isSeparate = points.every(point => computeGapM(point, offsetM) >= MIN_MINOR_POINT_GAP_M);
+    if (offsetM > connectorLengthM && isSeparate) {
       points.push(createPoint(offsetM));
     }
   }

@@ -2,7 +2,7 @@ import { SAME_POINT_TOLERANCE_M, type Surroundings } from '../surroundings/Surro
 import type { Incline } from '../surroundings/MapFeature';
 import type { EngineRoute } from '../valhalla/EngineRoute';
 import type { Segment } from './describeSegments';
-import { mergeIntervals, type Interval } from './intervals';
+import { getEngineStepInterval, mergeIntervals, type Interval } from './intervals';
 
 /** Flights of stairs with a shorter landing between them are one staircase. */
 const MAX_LANDING_LENGTH_M = 15;
@@ -26,7 +26,8 @@ function listElevatorNodes(route: EngineRoute, surroundings: Surroundings): Faci
   return route.junctions
     .filter(
       ({ vertexIndex }) =>
-        surroundings.findObjects(points[vertexIndex]!, SAME_POINT_TOLERANCE_M, ['elevator'])[0],
+        surroundings.findObjects(points[vertexIndex]!, SAME_POINT_TOLERANCE_M, ['elevator'])
+          .length > 0,
     )
     .map(({ vertexIndex }) => {
       const offsetM = offsetsM[vertexIndex]!;
@@ -34,12 +35,12 @@ function listElevatorNodes(route: EngineRoute, surroundings: Surroundings): Faci
     });
 }
 
-function listEngineFacilities({ path, steps }: EngineRoute): Facility[] {
-  return steps.flatMap(({ maneuver: kind, vertexIndex }, index) => {
-    const startM = path.offsetsM[vertexIndex]!;
-    const endM = path.offsetsM[steps[index + 1]?.vertexIndex ?? path.points.length - 1]!;
-    return kind === 'ferry' || kind === 'roundabout' ? [{ kind, incline: null, startM, endM }] : [];
-  });
+function listEngineFacilities(route: EngineRoute): Facility[] {
+  return route.steps.flatMap(({ maneuver: kind }, index) =>
+    kind === 'ferry' || kind === 'roundabout'
+      ? [{ kind, incline: null, ...getEngineStepInterval(route, index) }]
+      : [],
+  );
 }
 
 export function findFacilities(

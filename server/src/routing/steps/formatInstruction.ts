@@ -3,7 +3,7 @@ import type { Structure } from '../surroundings/MapFeature';
 import type { Action } from './Action';
 import type { Wording } from './chooseWordings';
 import { isWayLabel, type Label } from './describeSegments';
-import { getSide } from './findForkSide';
+import { getSide } from './pathAngles';
 
 const MIN_FULL_TURN_DEG = 50;
 const MIN_SHARP_TURN_DEG = 130;
@@ -51,10 +51,9 @@ function formatWay(wording: Wording, motion: Motion): string {
 /** Mentions a structure that `formatWay` leaves out in favour of a name. */
 function formatStructureSuffix(wording: Wording): string {
   const { label, landmarkName, structure, isInsideStructure } = wording;
-  const isCovered = label
-    ? label.relation === 'building' && structure !== 'underpass'
-    : !landmarkName;
-  return !structure || isInsideStructure || isCovered
+  const isInWayText = !label && !landmarkName;
+  const isImpliedByBuilding = label?.relation === 'building' && structure !== 'underpass';
+  return !structure || isInsideStructure || isInWayText || isImpliedByBuilding
     ? ''
     : `, ${STRUCTURE_PHRASES[structure]!.enter}`;
 }

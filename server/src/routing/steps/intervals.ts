@@ -1,9 +1,17 @@
+import type { EngineRoute } from '../valhalla/EngineRoute';
+
 export interface Interval {
   startM: number;
   endM: number;
 }
 
 export const getLengthM = ({ startM, endM }: Interval) => endM - startM;
+
+/** Returns the part of the route that the engine's step `index` covers. */
+export const getEngineStepInterval = ({ path, steps }: EngineRoute, index: number): Interval => ({
+  startM: path.offsetsM[steps[index]!.vertexIndex]!,
+  endM: path.offsetsM[steps[index + 1]?.vertexIndex ?? path.points.length - 1]!,
+});
 
 export const computeOverlapM = (left: Interval, right: Interval) =>
   Math.max(0, Math.min(left.endM, right.endM) - Math.max(left.startM, right.startM));

@@ -13,7 +13,8 @@ import {
 const MIN_NAMED_RUN_M = 25;
 /** A shorter interruption of a name is a junction. */
 const MAX_JUNCTION_LENGTH_M = 45;
-const CROSSING_REACH_M = 5;
+/** An unnamed segment this near to a crossed street's centre line is part of the crossing. */
+const CROSSING_MARGIN_M = 5;
 
 type Run = Interval & { label: Label | null };
 
@@ -51,7 +52,7 @@ export function findMainLabel(
     .filter(
       segment =>
         segment.label ||
-        crossings.every(({ offsetM }) => computeGapM(segment, offsetM) >= CROSSING_REACH_M),
+        crossings.every(({ offsetM }) => computeGapM(segment, offsetM) >= CROSSING_MARGIN_M),
     );
   const lengthsM = new Map<string | undefined, number>();
   let totalM = 0;

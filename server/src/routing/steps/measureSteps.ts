@@ -1,14 +1,18 @@
 import { clamp, type Step } from '@northstep/core';
 import type { EngineRoute } from '../valhalla/EngineRoute';
+import { getEngineStepInterval } from './intervals';
 import type { PlannedStep } from './PlannedStep';
 
 /** Returns the travel time to `offsetM`, at a constant speed within each of the engine's steps. */
-function computeElapsedSec({ path, steps }: EngineRoute, offsetM: number): number {
-  return steps.reduce((elapsedSec, { vertexIndex, durationSec }, index) => {
-    const startM = path.offsetsM[vertexIndex]!;
-    const endM = path.offsetsM[steps[index + 1]?.vertexIndex ?? path.points.length - 1]!;
+function computeElapsedSec(route: EngineRoute, offsetM: number): number {
+  // An engine step without length at the origin would otherwise count as complete.
+  if (offsetM === 0) {
+    return 0;
+  }
+  return route.steps.reduce((elapsedSec, { durationSec }, index) => {
+    const { startM, endM } = getEngineStepInterval(route, index);
     const ratio = offsetM >= endM ? 1 : clamp((offsetM - startM) / (endM - startM), 0, 1);
-    return offsetM > 0 ? elapsedSec + durationSec * ratio : 0;
+    return elapsedSec + durationSec * ratio;
   }, 0);
 }
 

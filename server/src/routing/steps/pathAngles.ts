@@ -5,6 +5,14 @@ import {
   type Path,
 } from '@northstep/core';
 
+export type Side = 'left' | 'right';
+
+export const getSide = (angleDeg: number): Side => (angleDeg < 0 ? 'left' : 'right');
+
+/** Returns how far to the side a move of `distanceM` at `angleDeg` from straight ahead leads. */
+export const computeLateralDistanceM = (distanceM: number, angleDeg: number) =>
+  distanceM * Math.abs(Math.sin((angleDeg * Math.PI) / 180));
+
 /** Returns the bearing of the straight line between two offsets. */
 export function computeChordBearingDeg(path: Path, startM: number, endM: number): number {
   return computeBearingDeg(interpolatePoint(path, startM), interpolatePoint(path, endM));

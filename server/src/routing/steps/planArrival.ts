@@ -6,7 +6,7 @@ import {
   type LatLon,
   type Path,
 } from '@northstep/core';
-import { computeChordBearingDeg } from './pathAngles';
+import { computeChordBearingDeg, computeLateralDistanceM, getSide } from './pathAngles';
 import type { PlannedStep } from './PlannedStep';
 
 /** Nearer to the line of approach than this, a destination is on neither side. */
@@ -20,8 +20,7 @@ function findSide(path: Path, approachEndM: number, destination: LatLon) {
     computeChordBearingDeg(path, approachEndM - APPROACH_LENGTH_M, approachEndM),
     computeBearingDeg(viewpoint, destination),
   );
-  const sideDistanceM =
-    computeDistanceM(viewpoint, destination) * Math.abs(Math.sin((angleDeg * Math.PI) / 180));
+  const sideDistanceM = computeLateralDistanceM(computeDistanceM(viewpoint, destination), angleDeg);
   if (
     approachEndM === 0 ||
     sideDistanceM < MIN_SIDE_DISTANCE_M ||
@@ -29,7 +28,7 @@ function findSide(path: Path, approachEndM: number, destination: LatLon) {
   ) {
     return null;
   }
-  return angleDeg < 0 ? 'left' : 'right';
+  return getSide(angleDeg);
 }
 
 /** Gives the side of `destination` as seen in the direction of travel at `approachEndM`. */

@@ -4,7 +4,7 @@ import type { DecisionPoint } from './findDecisionPoints';
 import { computeGapM } from './intervals';
 
 /** From a corner to the centre line of the street that is crossed there. */
-const CROSSING_REACH_M = 20;
+const MAX_CROSSING_GAP_M = 20;
 /** Between two corners that are at most this far apart, the route only crosses the street. */
 const MAX_CROSSING_STEP_LENGTH_M = 45;
 
@@ -55,7 +55,7 @@ export function selectCrossing(
   const candidates = crossings.filter(
     crossing =>
       crossing.offsetM < legEndM &&
-      (computeGapM(point, crossing.offsetM) <= CROSSING_REACH_M ||
+      (computeGapM(point, crossing.offsetM) <= MAX_CROSSING_GAP_M ||
         (isBetweenCorners && crossing.offsetM > point.endM)) &&
       isWorthMentioning(crossing, transition),
   );

@@ -88,7 +88,8 @@ export function selectInstructions(
   // The first step gives the direction after the corners that lead onto the first way.
   const isAtStart = (point: DecisionPoint) => !point.isRequired && point.startM < MIN_STEP_LENGTH_M;
   const points = allPoints.filter(point => !isAtStart(point));
-  const departureM = allPoints.findLast(point => isAtStart(point) && point.corners[0])?.endM ?? 0;
+  const departureM =
+    allPoints.findLast(point => isAtStart(point) && point.corners.length > 0)?.endM ?? 0;
   const instructions = [planDeparture(analysis, departureM, points[0]?.startM ?? path.lengthM)];
 
   let crossedUntilM = departureM;
@@ -107,7 +108,7 @@ export function selectInstructions(
     const isStraightOn =
       action?.type === 'continue' ||
       (action?.type === 'cross' &&
-        !point.corners[0] &&
+        point.corners.length === 0 &&
         action.crossing.streetName !== labelAfter?.name);
     const isMinor = isStraightOn && !point.isRequired;
     const minLegM = labelAfter ? MIN_CONTINUE_LENGTH_M : MIN_UNNAMED_CONTINUE_LENGTH_M;

@@ -5,15 +5,18 @@ import type { BBox } from 'rbush';
 import { computeBox } from './computeBox';
 import { indexFeatures } from './indexFeatures';
 import type { MapFeature } from './MapFeature';
-import { MAX_SEARCH_RADIUS_M, type Surroundings } from './Surroundings';
+import { MAX_SEARCH_RADIUS_M, SAME_POINT_TOLERANCE_M, type Surroundings } from './Surroundings';
 
 /** About 1.1 km from south to north. */
 const CELL_SIZE_DEG = 0.01;
+/** Exceeds the 36,000 columns around the Earth, so that every cell has its own id. */
 const COLUMN_COUNT = 100_000;
 /** One box around a whole diagonal route would cover most of the district. */
 const SLICE_LENGTH_M = 250;
 /** Holds a large city. A vertex takes about 250 bytes with its index entry. */
 const MAX_CACHED_VERTEX_COUNT = 300_000;
+/** The size of a cell's empty indexes, which bounds the number of cells without features. */
+const CELL_OVERHEAD_VERTEX_COUNT = 10;
 /** Frees the cells of a dataset that an import has replaced. */
 const CELL_TTL_MS = 3_600_000;
 
@@ -45,13 +48,15 @@ function computeCellBox(cellId: number): BBox {
 
 /** Returns the cells at the corners of each slice's box, which is smaller than a cell. */
 function listCellIds(path: Path): number[] {
-  return Array.from({ length: Math.floor(path.lengthM / SLICE_LENGTH_M) + 1 }).flatMap(
-    (_, index) => {
-      const points = slicePath(path, index * SLICE_LENGTH_M, (index + 1) * SLICE_LENGTH_M);
-      const { minX, minY, maxX, maxY } = computeBox(points, 1);
-      return [minY, maxY].flatMap(lat => [minX, maxX].map(lon => getCellId({ lat, lon })));
-    },
-  );
+  const cellIds: number[] = [];
+  for (let startM = 0; startM <= path.lengthM; startM += SLICE_LENGTH_M) {
+    const points = slicePath(path, startM, startM + SLICE_LENGTH_M);
+    const { minX, minY, maxX, maxY } = computeBox(points, SAME_POINT_TOLERANCE_M);
+    for (const lat of [minY, maxY]) {
+      cellIds.push(getCellId({ lat, lon: minX }), getCellId({ lat, lon: maxX }));
+    }
+  }
+  return cellIds;
 }
 
 async function fetchCellFeatures(pool: Pool, cellIds: readonly number[]): Promise<MapFeature[][]> {
@@ -91,7 +96,9 @@ export function createSurroundingsLoader(pool: Pool) {
       for (const [index, features] of (await fetchCellFeatures(pool, missingCellIds)).entries()) {
         const cell = indexFeatures(features);
         cells.set(missingCellIds[index]!, cell);
-        cache.set(missingCellIds[index]!, cell, { size: countVertices(features) + 10 });
+        cache.set(missingCellIds[index]!, cell, {
+          size: countVertices(features) + CELL_OVERHEAD_VERTEX_COUNT,
+        });
       }
     }
     const getCell = (point: LatLon) => cells.get(getCellId(point)) ?? emptyCell;
