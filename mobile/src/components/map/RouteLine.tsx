@@ -6,6 +6,8 @@ import { LINE_Z_INDEXES } from './zIndexes';
 
 const LINE_WIDTH_PT = 6;
 const CASING_WIDTH_PT = 9;
+/** Wider than the line under it, whose antialiased edge would otherwise show. */
+const COMPLETED_WIDTH_PT = 7;
 
 const LINE_COLORS = {
   selected: 'route',
@@ -43,7 +45,7 @@ export const RouteLine = memo(function RouteLineComponent({
       <map.Line
         points={points}
         color={colors[LINE_COLORS[kind]]}
-        widthPt={LINE_WIDTH_PT}
+        widthPt={kind === 'completed' ? COMPLETED_WIDTH_PT : LINE_WIDTH_PT}
         zIndex={zIndex + 1}
         onPress={onPress}
       />
