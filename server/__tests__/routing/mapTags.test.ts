@@ -34,6 +34,9 @@ const FEATURES = [
   // A station on the tracks, and its main entrance.
   buildNode(20, 40, { railway: 'station', name: 'Central' }),
   buildNode(100, 5, { railway: 'subway_entrance', entrance: 'main' }),
+  // A station whose entrance is across the footway.
+  buildNode(450, 40, { railway: 'station', name: 'East' }),
+  buildNode(450, -8, { railway: 'subway_entrance', entrance: 'main' }),
 ];
 
 let database;
@@ -77,4 +80,16 @@ test.each([
   const end = decodePolyline((await planRouteTo(offset)).polyline).at(-1);
 
   expect(computeDistanceM(end, locatePoint(...expectedOffset))).toBeLessThan(1);
+});
+
+test('the arrival gives the side of the entrance, not of the station node', async () => {
+  const route = await planRouteTo([450, 40]);
+
+  expect(route.steps.at(-1).maneuver).toBe('arrive_right');
+});
+
+test('a walker who stands at the entrance has arrived', async () => {
+  const route = await planRouteTo([20, 40], { from: locatePoint(100, 3) });
+
+  expect(getInstructions(route)).toEqual(['You are at your destination']);
 });

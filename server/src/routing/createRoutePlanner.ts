@@ -58,14 +58,15 @@ export async function createRoutePlanner({
   const loadSurroundings = createSurroundingsLoader(pool);
 
   async function findDirections(request: RouteRequest): Promise<Directions[]> {
-    const { mode, from, to } = request;
+    const { mode, from } = request;
     // Few destinations have a mapped entrance, so the engine does not wait for the lookup.
     const [routesToPoint, entrance] = await Promise.all([
       findSteeredRoutes(valhalla, request),
-      findEntrance(pool, from, to),
+      findEntrance(pool, from, request.to),
     ]);
+    const to = entrance ?? request.to;
     const engineRoutes = entrance
-      ? await findSteeredRoutes(valhalla, { ...request, to: entrance })
+      ? await findSteeredRoutes(valhalla, { ...request, to })
       : routesToPoint;
     if (!engineRoutes[0]) {
       return [];

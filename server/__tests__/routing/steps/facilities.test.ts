@@ -54,6 +54,18 @@ test('the way after long stairs has its own step', () => {
   ]);
 });
 
+test('long stairs in a park leave its name to the step after them', () => {
+  const features = [
+    buildStructure('stairs', '50,0 100,0'),
+    buildFeature('park', 'Elm Park', '50,-50 300,-50 300,50 50,50 50,-50'),
+  ];
+
+  expect(listInstructions('0,0 50,0 100,0 200,0', features).slice(1)).toEqual([
+    'Take the stairs',
+    'Continue through Elm Park',
+  ]);
+});
+
 test('a route that starts on stairs has no empty step before them', () => {
   expect(listInstructions('0,0 5,0 100,0', [buildStructure('stairs', '-5,0 5,0')])).toEqual([
     'Take the stairs',
@@ -102,8 +114,8 @@ test('a roundabout is one step that gives the overall direction', () => {
 });
 
 test.each([
-  ['bridge', 'Walk east on Main Street, over the bridge'],
-  ['underpass', 'Walk east on Main Street, through the underpass'],
+  ['bridge', 'Walk east on Main Street, later over the bridge'],
+  ['underpass', 'Walk east on Main Street, later through the underpass'],
 ])('a step mentions the %s on it', (structure, expected) => {
   const features = [
     mainStreet,
@@ -112,4 +124,28 @@ test.each([
   ];
 
   expect(listInstructions('0,0 100,0 140,0 300,0', features)).toEqual([expected]);
+});
+
+test.each(['underpass', 'stairs'])(
+  'a route that passes above %s at a slant ignores it',
+  structure => {
+    const wayBelow = buildStructure(structure, '40,-2 80,2');
+
+    expect(listInstructions('0,0 50,0 70,0 100,0', [wayBelow])).toEqual([
+      'Walk east toward your destination',
+    ]);
+  },
+);
+
+test.each([
+  [49, 'Turn left onto Mill Lane, over the bridge'],
+  [51, 'Turn left onto Mill Lane, later over the bridge'],
+])('a turn %d m before a bridge reads "%s"', (distanceM, expected) => {
+  const features = [
+    mainStreet,
+    buildStreet('Mill Lane', `100,0 100,${distanceM}`),
+    buildStreet('Mill Lane', `100,${distanceM} 100,90`, { structure: 'bridge' }),
+  ];
+
+  expect(listInstructions(`0,0 100,0 100,${distanceM} 100,90`, features)[1]).toBe(expected);
 });

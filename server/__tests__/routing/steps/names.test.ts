@@ -138,6 +138,34 @@ describe('without a street', () => {
     ]);
   });
 
+  test('the building that the route is in is no landmark', () => {
+    const features = [
+      buildStructure('passage', '0,0 0,80 60,80'),
+      buildFeature('building', 'Forum', '-9,-5 70,-5 70,90 -9,90 -9,-5'),
+    ];
+
+    expect(listInstructions('0,0 0,80 60,80', features)[1]).toBe(
+      'Turn right toward your destination',
+    );
+  });
+
+  test('a corridor below a building is underground, not an underpass', () => {
+    const features = [
+      buildStructure('underpass', '0,0 0,80'),
+      buildFeature('building', 'Forum', '-30,-5 30,-5 30,90 -30,90 -30,-5'),
+    ];
+
+    expect(listInstructions('0,0 0,80', features)).toEqual([
+      'Walk north through Forum, underground',
+    ]);
+  });
+
+  test('a path inside a building is named after it without an indoor tag', () => {
+    const forum = buildFeature('building', 'Forum', '-30,-5 30,-5 30,90 -30,90 -30,-5');
+
+    expect(listInstructions('0,0 0,80', [forum])).toEqual(['Walk north through Forum']);
+  });
+
   test('an indoor corridor is named after its building', () => {
     const features = [
       buildStructure('indoor', '0,0 0,80'),

@@ -140,6 +140,32 @@ describe('crossings', () => {
     );
   });
 
+  test('a crossing that reverses the direction gives both turns', () => {
+    expect(listInstructions('200,8 300,8 300,0 300,-8 200,-8', streets)[1]).toBe(
+      'Cross Main Street on your right, then turn right',
+    );
+  });
+
+  test('a side branch of the street ahead is not a change to its other sidewalk', () => {
+    const features = [
+      buildStreet('West Road', '0,0 100,0'),
+      buildStreet('East Road', '100,0 300,0'),
+      buildStreet('East Road', '100,0 100,8 100,60'),
+    ];
+
+    expect(listInstructions('0,8 100,8 300,8', features)[1]).toBe('Continue along East Road');
+  });
+
+  test('a street that is crossed straight on and followed only briefly is named as crossed', () => {
+    const features = [
+      buildStreet('West Road', '0,0 100,0'),
+      buildStreet('East Road', '100,0 140,0'),
+      buildStreet('East Road', '100,0 100,8 100,60'),
+    ];
+
+    expect(listInstructions('0,8 100,8 140,8 140,100', features)[1]).toMatch(/^Cross East Road/);
+  });
+
   test('a path that passes over a street without meeting it does not cross it', () => {
     expect(listInstructions('300,-100 300,100', streets)).toEqual([
       'Walk north toward your destination',

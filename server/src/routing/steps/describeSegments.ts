@@ -2,6 +2,7 @@ import {
   computeBearingDeg,
   computeTurnAngleDeg,
   interpolatePoint,
+  projectOntoPath,
   type LatLon,
   type Path,
 } from '@northstep/core';
@@ -53,6 +54,9 @@ function isParallel(way: WaySegment, bearingDeg: number): boolean {
   return Math.min(deviationDeg, 180 - deviationDeg) <= MAX_PARALLEL_ANGLE_DEG;
 }
 
+const containsPoints = ({ path }: MapFeature, points: readonly LatLon[]) =>
+  points.every(point => projectOntoPath(path, point).distanceM <= SAME_POINT_TOLERANCE_M);
+
 const createAreaLabel = (area: MapFeature | null): Label | null =>
   area && { name: area.name!, relation: area.kind as Label['relation'] };
 
@@ -90,10 +94,10 @@ function deriveLabel(path: Path, segment: Segment, surroundings: Surroundings): 
   const labels: (Label | null)[] = [];
   for (let index = 0; index < sampleCount; index++) {
     const point = interpolatePoint(path, startM + ((index + 0.5) * (endM - startM)) / sampleCount);
+    // Many ways inside buildings have no indoor tag.
+    const outdoorLabel = isCovered ? null : findOutdoorLabel(point, bearingDeg, surroundings);
     labels.push(
-      isCovered
-        ? createAreaLabel(surroundings.findEnclosingArea(point, ['building']))
-        : findOutdoorLabel(point, bearingDeg, surroundings),
+      outdoorLabel ?? createAreaLabel(surroundings.findEnclosingArea(point, ['building'])),
     );
   }
   return findMajorityLabel(labels);
@@ -106,7 +110,11 @@ function describeSegment(path: Path, index: number, surroundings: Surroundings):
   const way = surroundings.findWayBeside(
     interpolatePoint(path, (startM + endM) / 2),
     SAME_POINT_TOLERANCE_M,
-    nearby => isParallel(nearby, bearingDeg),
+    // A tunnel or a bridge on another level may pass the segment's midpoint, but not both its ends.
+    nearby =>
+      isParallel(nearby, bearingDeg) &&
+      (!nearby.feature.structure ||
+        containsPoints(nearby.feature, path.points.slice(index, index + 2))),
   );
   const { kind, name, structure = null, incline = null } = way?.feature ?? {};
   const isReversed = way && computeDeviationDeg(way, bearingDeg) > 90;

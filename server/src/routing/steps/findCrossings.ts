@@ -7,11 +7,16 @@ import { computeChordBearingDeg } from './pathAngles';
 const MIN_CROSSING_ANGLE_DEG = 35;
 /** From a street's centre line to about its kerb. */
 const HALF_CROSSING_LENGTH_M = 3;
+/** Across this distance on each side, a change of sidewalk deviates more than the angle below. */
+const STRAIGHT_WINDOW_M = 25;
+const MAX_STRAIGHT_ANGLE_DEG = 15;
 
 export interface Crossing {
   streetName: string;
   offsetM: number;
   bearingDeg: number;
+  /** Whether the route has the crossing's direction before and after it. */
+  isStraight: boolean;
 }
 
 const isSteepRight = (angleDeg: number) =>
@@ -26,6 +31,13 @@ function isCrossedAt(path: Path, offsetM: number, streetBearingDeg: number): boo
     ),
   );
   return anglesDeg.every(isSteepRight) || anglesDeg.every(angleDeg => isSteepRight(-angleDeg));
+}
+
+function isStraightAt(path: Path, offsetM: number, bearingDeg: number): boolean {
+  return [offsetM - STRAIGHT_WINDOW_M, offsetM].every(startM => {
+    const chordBearingDeg = computeChordBearingDeg(path, startM, startM + STRAIGHT_WINDOW_M);
+    return Math.abs(computeTurnAngleDeg(bearingDeg, chordBearingDeg)) <= MAX_STRAIGHT_ANGLE_DEG;
+  });
 }
 
 /**
@@ -54,7 +66,8 @@ export function findCrossings(
         offsetM - HALF_CROSSING_LENGTH_M,
         offsetM + HALF_CROSSING_LENGTH_M,
       );
-      crossings.push({ streetName, offsetM, bearingDeg });
+      const isStraight = isStraightAt(path, offsetM, bearingDeg);
+      crossings.push({ streetName, offsetM, bearingDeg, isStraight });
     }
   }
   return crossings;

@@ -52,7 +52,8 @@ function groupCorners(corners: Corner[], crossings: RouteAnalysis['crossings']):
   );
 }
 
-const hasSeparateExit = (facility: Facility) =>
+/** Whether the way after `facility` has a decision point of its own. */
+export const hasSeparateExit = (facility: Facility) =>
   facility.kind !== 'roundabout' && getLengthM(facility) >= MIN_STEP_LENGTH_M;
 
 /** A facility's instruction covers the turn into it and, when it is short, the turn after it. */

@@ -50,12 +50,15 @@ function formatWay(wording: Wording, motion: Motion): string {
 
 /** Mentions a structure that `formatWay` leaves out in favour of a name. */
 function formatStructureSuffix(wording: Wording): string {
-  const { label, landmarkName, structure, isInsideStructure } = wording;
+  const { label, landmarkName, structure, isInsideStructure, isStructureDistant } = wording;
   const isInWayText = !label && !landmarkName;
-  const isImpliedByBuilding = label?.relation === 'building' && structure !== 'underpass';
-  return !structure || isInsideStructure || isInWayText || isImpliedByBuilding
-    ? ''
-    : `, ${STRUCTURE_PHRASES[structure]!.enter}`;
+  if (!structure || isInsideStructure || isInWayText) {
+    return '';
+  }
+  if (label?.relation === 'building') {
+    return structure === 'underpass' ? ', underground' : '';
+  }
+  return `, ${joinWords(isStructureDistant && 'later', STRUCTURE_PHRASES[structure]!.enter)}`;
 }
 
 function formatTurn(angleDeg: number): Phrase {
@@ -77,9 +80,9 @@ function formatCrossing(
   wording: Wording,
 ): Phrase {
   const isAlongCrossedStreet = wording.label?.name === streetName;
+  const crossText = joinWords(`Cross ${streetName}`, entrySide && `on your ${entrySide}`);
   if (isWholeStep || (isAlongCrossedStreet && entrySide && !exitSide)) {
-    const ending = !isWholeStep && 'and continue';
-    return ['cross', joinWords(`Cross ${streetName}`, entrySide && `on your ${entrySide}`, ending)];
+    return ['cross', joinWords(crossText, !isWholeStep && 'and continue')];
   }
   const formatRest = (motion: Motion) => !isAlongCrossedStreet && formatWay(wording, motion);
   if (entrySide && !exitSide) {
@@ -94,7 +97,7 @@ function formatCrossing(
     return [entrySide, `Turn ${entrySide}, cross ${streetName}, then turn ${exitSide}`];
   }
   if (exitSide && (!entrySide || entrySide === exitSide)) {
-    return [exitSide, joinWords(`Cross ${streetName}, then turn ${exitSide}`, formatRest('join'))];
+    return [exitSide, joinWords(`${crossText}, then turn ${exitSide}`, formatRest('join'))];
   }
   return ['cross', joinWords(`Cross ${streetName} and continue`, formatRest('follow'))];
 }

@@ -24,6 +24,17 @@ export interface SelectedCrossing {
   coveredUntilM: number;
 }
 
+/** A route cannot cross a street and go straight on along it, so this is a branch of that name. */
+function isSideBranch(
+  { streetName, isStraight }: Crossing,
+  { point, nextPoint, labelAfter }: Transition,
+) {
+  const isFollowed =
+    streetName === labelAfter?.name &&
+    (nextPoint?.startM ?? Infinity) - point.endM > MAX_CROSSING_STEP_LENGTH_M;
+  return isFollowed && isStraight && point.corners.length === 0;
+}
+
 /**
  * Side streets are crossed in passing. A crossing matters when it changes the side of the street
  * that the route leaves or joins, when it leads into or out of a park or an unnamed path, or
@@ -57,6 +68,7 @@ export function selectCrossing(
       crossing.offsetM < legEndM &&
       (computeGapM(point, crossing.offsetM) <= MAX_CROSSING_GAP_M ||
         (isBetweenCorners && crossing.offsetM > point.endM)) &&
+      !isSideBranch(crossing, transition) &&
       isWorthMentioning(crossing, transition),
   );
   // At a street corner both streets may be crossed. The one that the route stays on matters more.

@@ -3,7 +3,7 @@ import type { Action } from './Action';
 import type { RouteAnalysis } from './analyzeRoute';
 import { chooseAction } from './chooseAction';
 import { isWayLabel, type Label } from './describeSegments';
-import { MIN_STEP_LENGTH_M, type DecisionPoint } from './findDecisionPoints';
+import { hasSeparateExit, MIN_STEP_LENGTH_M, type DecisionPoint } from './findDecisionPoints';
 import { findMainLabel } from './labels';
 import { computeChordBearingDeg } from './pathAngles';
 import { selectCrossing } from './selectCrossing';
@@ -36,6 +36,14 @@ function findActionOffsetM({ startM, corners }: DecisionPoint, action: Action): 
       : Math.min(startM, action.crossing.offsetM);
   }
   return startM;
+}
+
+/** A wide crossing or a long facility is a whole step, and the next step names the way after it. */
+function isWholeStep(action: Action): boolean {
+  return (
+    (action.type === 'cross' && action.isWholeStep) ||
+    (action.type === 'facility' && hasSeparateExit(action.facility))
+  );
 }
 
 function planDeparture(analysis: RouteAnalysis, startM: number, endM: number): Instruction {
@@ -115,12 +123,12 @@ export function selectInstructions(
     if (!action || (isMinor && nextPoint && legEndM - point.endM < minLegM)) {
       continue;
     }
-    const isCrossing = action.type === 'cross';
-    crossedUntilM = isCrossing ? selected!.coveredUntilM : Math.max(crossedUntilM, point.startM);
+    crossedUntilM =
+      action.type === 'cross' ? selected!.coveredUntilM : Math.max(crossedUntilM, point.startM);
     instructions.push({
       vertexIndex: findSegmentIndex(path, findActionOffsetM(point, action)),
       action,
-      label: isCrossing && action.isWholeStep ? null : labelAfter,
+      label: isWholeStep(action) ? null : labelAfter,
     });
   }
   // A route that starts on stairs has no departure before them.
