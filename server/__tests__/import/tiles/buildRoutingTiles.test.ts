@@ -82,6 +82,15 @@ test("the extract's own country boundary takes precedence", async () => {
   expect(await readDrivingSide(tiles)).toBe('left');
 });
 
+test.each([
+  [0, 1],
+  [3, 0],
+])('a footway with level=%d gives %d routes that start on it', async (level, expectedCount) => {
+  expect(await countWalkingRoutes(await buildOneWay(BERLIN, `footway,level=${level}`))).toBe(
+    expectedCount,
+  );
+});
+
 test('tiles work after their directory has moved', async () => {
   const { outputDirectory, trip } = await buildOneWay(BERLIN, 'footway');
   const movedDirectory = path.join(directory, 'moved');

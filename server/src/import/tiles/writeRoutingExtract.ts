@@ -6,6 +6,8 @@ const OFF_STREET_WAY_FILTERS = [
   'w/highway=corridor',
   'w/location=underground',
   'w/level=-*',
+  // level=1 is the street in some countries and on slopes.
+  'w/level=2,3,4,5,6,7,8,9',
   'w/conveying!=no',
 ];
 
@@ -18,8 +20,9 @@ function retagWay(oplLine: string): string {
 
 /**
  * Copies the extract as PBF with two changes, for which Valhalla has no request option:
- * indoor and underground ways become tunnels, which `exclude_tunnel` keeps out of snapping, and
- * escalators become stairs, which `step_penalty` avoids. The routing_features table has the real tags.
+ * indoor, underground and upper-floor ways become tunnels, which `exclude_tunnel` keeps out of
+ * snapping, and escalators become stairs, which `step_penalty` avoids. The routing_features table
+ * has the real tags.
  */
 export async function writeRoutingExtract(
   extractPath: string,
