@@ -16,13 +16,17 @@ export class SavedRoutesPage {
     return this.page.getByRole('tab', { name: 'Saved' }).click();
   }
 
-  /** Swipes the card to the left, presses the revealed button and confirms. */
-  async deleteBySwipe(card: Locator): Promise<void> {
+  async swipeLeft(card: Locator): Promise<void> {
     await card.hover();
     const { x, y } = await getCenterPx(card);
     await this.page.mouse.down();
     await this.page.mouse.move(x - SWIPE_DISTANCE_PX, y, { steps: 10 });
     await this.page.mouse.up();
+  }
+
+  /** Swipes the card, presses the revealed button and confirms. */
+  async deleteBySwipe(card: Locator): Promise<void> {
+    await this.swipeLeft(card);
     await this.page.getByRole('button', { name: /^Delete / }).click();
     await this.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   }

@@ -77,6 +77,36 @@ export const NAVIGATION_TOURS: Tour[] = [
     },
   },
   {
+    name: 'first-fix',
+    async run({ app, page, inspectState }) {
+      await app.planWalk();
+      await page.evaluate(() => {
+        window.preview.simulator.location.watchPosition = () => () => {};
+      });
+      await app.routeOptions.startNavigation();
+      await waitForText(page, 'Waiting for GPS…');
+      await inspectState('waiting');
+    },
+  },
+  {
+    name: 'close-turns',
+    async run({ app, page, inspectState }) {
+      const { steps } = await app.startWalk();
+      const shortStep = steps
+        .slice(1, -1)
+        .reduce((left, right) => (left.distanceM <= right.distanceM ? left : right));
+      const offsetM = steps
+        .slice(0, shortStep.index)
+        .reduce((sumM, step) => sumM + step.distanceM, 0);
+      const path = buildPath([...(await app.map.getDrawnRoute())]);
+      await app.clock.pause();
+      await app.sendFixes([60, 50, 40, 30].map(gapM => interpolatePoint(path, offsetM - gapM)));
+      await app.clock.resume();
+      await waitForText(page, 'Then');
+      await inspectState('then');
+    },
+  },
+  {
     name: 'deviation',
     async run({ app, page, inspectState }) {
       const { origin } = await app.startWalk();

@@ -46,6 +46,10 @@ export const SAVING_TOURS: Tour[] = [
       await app.savedRoutes.routeCards.first().click();
       await app.routeDetails.snapshot.waitFor();
       await inspectState('details');
+      await pressButton(page, 'Back');
+      await app.savedRoutes.swipeLeft(app.savedRoutes.routeCards.first());
+      await page.getByRole('button', { name: /^Delete / }).waitFor();
+      await inspectState('swiped');
     },
   },
   {
