@@ -69,6 +69,20 @@ export const SAVING_TOURS: Tour[] = [
     },
   },
   {
+    name: 'storage-unreadable',
+    async run({ app, page, inspectState }) {
+      await page.addInitScript(() => {
+        Storage.prototype.getItem = () => {
+          throw new Error('Simulated read failure');
+        };
+      });
+      await app.phone.restartApp();
+      await app.savedRoutes.open();
+      await waitForText(page, 'Couldn’t load your routes');
+      await inspectState('notice');
+    },
+  },
+  {
     name: 'long-name',
     async run({ app, page, inspectState }) {
       const { lat, lon } = DESTINATION_CAFE;

@@ -39,6 +39,12 @@ test('centres a single point at the maximum zoom', () => {
   });
 });
 
+test('lowers a single point so that its pin fits a low viewport', () => {
+  const camera = computeFittedCamera({ points: [START], maxZoom: 17 }, { width: 320, height: 60 });
+
+  expect(computeScreenOffset(camera, START).y + 60 / 2).toBeCloseTo(52);
+});
+
 test('fits points across the 180th meridian the short way', () => {
   const points = [
     { lat: -17, lon: 179.99 },

@@ -60,7 +60,12 @@ export function computeFittedCamera({ points, maxZoom }: Framing, viewport: Size
   );
   const fittedWorldSizePt = Math.min(widthPt / xRange.extent, heightPt / yRange.extent);
   const zoom = clamp(Math.log2(fittedWorldSizePt / WORLD_SIZE_AT_ZOOM_0_PT), MIN_ZOOM, maxZoom);
-  const shiftPt = points.length > 1 ? (FIT_MARGIN_PT.top - FIT_MARGIN_PT.bottom) / 2 : 0;
+  // A single point is centred, unless the viewport is too low for its pin.
+  const halfHeightPt = Math.max(0, viewport.height / 2);
+  const shiftPt =
+    points.length > 1
+      ? (FIT_MARGIN_PT.top - FIT_MARGIN_PT.bottom) / 2
+      : clamp(FIT_MARGIN_PT.top - halfHeightPt, 0, halfHeightPt);
   return {
     center: {
       lat: unprojectLatitude(yRange.middle + shiftPt / (WORLD_SIZE_AT_ZOOM_0_PT * 2 ** zoom)),
